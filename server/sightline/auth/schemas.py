@@ -1,0 +1,34 @@
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, Field
+
+from sightline.errors import ApiError, ErrorCode
+from sightline.schemas import Schema, Text
+from sightline.users.schemas import User
+
+
+def normalise_email(text: str) -> str:
+    """Return the address in lower case, with an internationalised domain in its ASCII form."""
+    try:
+        address = validate_email(text, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError:
+        raise ApiError(ErrorCode.INVALID_EMAIL, field="email") from None
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+Email = Annotated[Text, Field(max_length=254), AfterValidator(normalise_email)]
+
+
+class SignInCodeRequest(Schema):
+    email: Email
+
+
+class SignInCodeVerification(Schema):
+    email: Email
+    code: Annotated[Text, Field(max_length=32)]
+
+
+class SignInResult(Schema):
+    token: str
+    user: User

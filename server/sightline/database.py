@@ -1,0 +1,54 @@
+"""The connection pool, and the errors that mean "retry later"."""
+
+from functools import partial
+
+import asyncpg
+from sqlalchemy import event
+from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+# `async with database.begin() as session` runs one transaction.
+Database = async_sessionmaker[AsyncSession]
+
+
+class DatabaseUnavailableError(Exception):
+    """A connection could not be opened, or was lost during a transaction."""
+
+
+UNAVAILABILITY_ERRORS = (DatabaseUnavailableError, PoolTimeoutError)
+
+
+async def open_connection(database_url: str) -> asyncpg.Connection:
+    # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
+    try:
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError(repr(error)) from error
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=partial(open_connection, database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "handle_error", _translate_disconnect)
+    return engine
+
+
+def _translate_disconnect(context: ExceptionContext) -> None:
+    # After a failed pre-ping, the pool reconnects by itself.
+    if context.is_disconnect and not context.is_pre_ping:
+        raise DatabaseUnavailableError(repr(context.original_exception))

@@ -1,0 +1,117 @@
+"""Reads reports as their owner sees them."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sightline.media.queries import list_report_photos, list_report_voice_attachments
+from sightline.models import OfferRecord, ReportRecord, VerificationLinkRecord
+from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.reports.rules import EDIT_WINDOW, convert_to_local_time
+from sightline.reports.schemas import AppealStatus, Report, ReportPage, SharedView
+from sightline.rows import AnyRow, fetch_row
+from sightline.visibility import IS_MATCH_VISIBLE, IS_OFFER_VISIBLE_TO_REPORTER, VIEWER_ID
+
+MATCH_COUNT = select(func.count()).where(IS_MATCH_VISIBLE).correlate(ReportRecord)
+OFFER_COUNT = select(func.count()).where(
+    OfferRecord.report_id == ReportRecord.id, IS_OFFER_VISIBLE_TO_REPORTER
+)
+HAS_VERIFICATION_LINK = exists().where(VerificationLinkRecord.report_id == ReportRecord.id)
+
+SELECT_OWN_REPORTS = select(
+    ReportRecord.id,
+    ReportRecord.case_number,
+    ReportRecord.occurred_at,
+    ReportRecord.utc_offset_minutes,
+    ReportRecord.lat,
+    ReportRecord.lng,
+    ReportRecord.description,
+    ReportRecord.vehicle_type,
+    ReportRecord.vehicle_colour,
+    ReportRecord.plate_hash.is_not(None).label("has_plate"),
+    ReportRecord.plate_version,
+    ReportRecord.share_description_with_matches,
+    ReportRecord.seek_witnesses,
+    ReportRecord.appeal_expires_at.label("appeal_closes_at"),
+    MATCH_COUNT.label("match_count"),
+    OFFER_COUNT.label("offer_count"),
+    HAS_VERIFICATION_LINK.label("has_verification_link"),
+    ReportRecord.created_at,
+    ReportRecord.updated_at,
+    ReportRecord.content_edited_at,
+).where(ReportRecord.owner_id == VIEWER_ID)
+
+SELECT_OWN_REPORT = SELECT_OWN_REPORTS.where(ReportRecord.id == bindparam("report_id"))
+SELECT_OWN_REPORT_PAGE = paginate(SELECT_OWN_REPORTS, ReportRecord.occurred_at, ReportRecord.id)
+COUNT_OWN_REPORTS = select(func.count()).where(ReportRecord.owner_id == VIEWER_ID)
+
+SELECT_SHARED_VIEW = SELECT_OWN_REPORT.with_only_columns(
+    ReportRecord.masked_description.label("description"),
+    ReportRecord.rounded_occurred_at.label("occurred_at"),
+    ReportRecord.cell_lat,
+    ReportRecord.cell_lng,
+    ReportRecord.vehicle_type,
+    ReportRecord.vehicle_colour,
+)
+
+
+async def get_own_report(
+    session: AsyncSession, *, owner_id: UUID, report_id: UUID, now: datetime
+) -> Report:
+    row = await fetch_row(
+        session, SELECT_OWN_REPORT, {"viewer_id": owner_id, "report_id": report_id}
+    )
+    [report] = await _build_reports(session, [row], now=now)
+    return report
+
+
+async def list_own_reports(
+    session: AsyncSession, *, owner_id: UUID, page: PageRequest, now: datetime
+) -> ReportPage:
+    parameters = {"viewer_id": owner_id}
+    rows, next_cursor = await fetch_page(session, SELECT_OWN_REPORT_PAGE, page, parameters)
+    count_result = await session.execute(COUNT_OWN_REPORTS, parameters)
+    return ReportPage(
+        items=await _build_reports(session, rows, now=now),
+        next_cursor=next_cursor,
+        total_count=count_result.scalar_one(),
+    )
+
+
+async def get_shared_view(session: AsyncSession, *, owner_id: UUID, report_id: UUID) -> SharedView:
+    row = await fetch_row(
+        session, SELECT_SHARED_VIEW, {"viewer_id": owner_id, "report_id": report_id}
+    )
+    return SharedView.model_validate(row)
+
+
+async def _build_reports(
+    session: AsyncSession, rows: Sequence[AnyRow], *, now: datetime
+) -> list[Report]:
+    report_ids = [row.id for row in rows]
+    photos = await list_report_photos(session, report_ids=report_ids)
+    voice_attachments = await list_report_voice_attachments(session, report_ids=report_ids)
+    return [
+        Report.model_validate(
+            {
+                **row._asdict(),
+                "status": "active",
+                "occurred_at": convert_to_local_time(row.occurred_at, row.utc_offset_minutes),
+                "appeal_status": _get_appeal_status(row, now=now),
+                "editable_until": row.created_at + EDIT_WINDOW,
+                "photos": photos.get(row.id, []),
+                "voice_attachments": voice_attachments.get(row.id, []),
+            }
+        )
+        for row in rows
+    ]
+
+
+def _get_appeal_status(row: AnyRow, *, now: datetime) -> AppealStatus:
+    if row.appeal_closes_at is None:
+        return AppealStatus.NONE
+    is_open = row.seek_witnesses and now < row.appeal_closes_at
+    return AppealStatus.OPEN if is_open else AppealStatus.CLOSED

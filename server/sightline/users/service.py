@@ -1,0 +1,33 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sightline.models import RateLimitEventRecord, SignInCodeRecord, UserRecord
+from sightline.reports.service import delete_own_reports
+from sightline.users.schemas import User, UserUpdate
+
+SELECT_USER = select(UserRecord.__table__).where(UserRecord.id == bindparam("user_id"))
+
+
+async def get_user(session: AsyncSession, *, user_id: UUID) -> User:
+    result = await session.execute(SELECT_USER, {"user_id": user_id})
+    return User.model_validate(result.one())
+
+
+async def update_user(session: AsyncSession, *, user_id: UUID, body: UserUpdate) -> User:
+    if changes := body.model_dump(by_alias=False):
+        await session.execute(update(UserRecord).where(UserRecord.id == user_id).values(changes))
+    return await get_user(session, user_id=user_id)
+
+
+async def delete_user(session: AsyncSession, *, user_id: UUID) -> None:
+    # The cascade would delete the reports too, but without taking the matching locks.
+    await delete_own_reports(session, owner_id=user_id)
+    email_hash = await session.scalar(
+        delete(UserRecord).where(UserRecord.id == user_id).returning(UserRecord.email_hash)
+    )
+    await session.execute(delete(SignInCodeRecord).where(SignInCodeRecord.email_hash == email_hash))
+    await session.execute(
+        delete(RateLimitEventRecord).where(RateLimitEventRecord.subject_hash == email_hash)
+    )
