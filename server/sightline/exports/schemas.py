@@ -1,0 +1,5 @@
+from sightline.schemas import Schema
+
+
+class VerificationLink(Schema):
+    url: str

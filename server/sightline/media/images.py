@@ -1,0 +1,65 @@
+"""Validates an uploaded image and re-encodes it as upright JPEGs without metadata."""
+
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from hashlib import sha256
+from io import BytesIO
+from typing import IO, NamedTuple
+
+from PIL import Image, ImageOps
+
+from sightline.errors import ApiError, ErrorCode
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 50_000_000
+PHOTO_EDGE_PX = 2560
+THUMBNAIL_EDGE_PX = 480
+JPEG_QUALITY = 88
+
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
+
+# A decoded image takes up to 200 MB, so each worker decodes one at a time.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
+
+
+class ProcessedImage(NamedTuple):
+    jpeg: bytes
+    thumbnail_jpeg: bytes
+    width: int
+    height: int
+    sha256: str
+
+
+async def process_image(file: IO[bytes]) -> ProcessedImage:
+    return await asyncio.get_running_loop().run_in_executor(_executor, _convert_image, file)
+
+
+def _convert_image(file: IO[bytes]) -> ProcessedImage:
+    try:
+        image = _decode_pixels(file)
+    except DECODING_ERRORS:
+        raise ApiError(ErrorCode.INVALID_IMAGE, field="file") from None
+    width, height = image.size
+    jpeg = _encode_jpeg(image)
+    image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
+    return ProcessedImage(jpeg, _encode_jpeg(image), width, height, sha256(jpeg).hexdigest())
+
+
+def _decode_pixels(file: IO[bytes]) -> Image.Image:
+    """Return a new RGB image with only the visible pixels, so no metadata is carried over."""
+    with Image.open(file, formats=ACCEPTED_FORMATS) as source:
+        # `open` has read only the header.
+        if source.width * source.height > MAX_PIXEL_COUNT:
+            raise ApiError(ErrorCode.INVALID_IMAGE, field="file")
+        source.thumbnail((PHOTO_EDGE_PX, PHOTO_EDGE_PX), reducing_gap=1)
+        ImageOps.exif_transpose(source, in_place=True)
+        foreground = source.convert("RGBA")
+    image = Image.new("RGB", foreground.size, "white")
+    image.paste(foreground, mask=foreground)
+    return image
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
