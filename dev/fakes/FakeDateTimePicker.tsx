@@ -18,8 +18,11 @@ export function FakeDateTimePicker({ value, onConfirm, onCancel }: DateTimePicke
 
   function confirmValue(): void {
     const parsedValue = parseISO(`${date.trim()}T${time.trim().padStart(5, '0')}`);
-    if (isValid(parsedValue)) onConfirm(parsedValue);
-    else setHasError(true);
+    if (isValid(parsedValue)) {
+      onConfirm(parsedValue);
+    } else {
+      setHasError(true);
+    }
   }
 
   return (

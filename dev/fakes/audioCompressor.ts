@@ -12,7 +12,9 @@ export function createFakeAudioCompressor(files: FakeFileStore): FakeAudioCompre
   const compressor: FakeAudioCompressor = {
     shouldFail: false,
     async compressWav(sourceUri) {
-      if (compressor.shouldFail) throw new Error(`Compression of ${sourceUri} failed`);
+      if (compressor.shouldFail) {
+        throw new Error(`Compression of ${sourceUri} failed`);
+      }
       const content = createWav(readWavDurationSec(files.readUri(sourceUri)), COMPRESSED_FORMAT);
       return { uri: files.createTemporaryFile(content, 'm4a'), format: 'm4a' };
     },

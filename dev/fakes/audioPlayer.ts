@@ -25,7 +25,9 @@ export function createFakeAudioPlayer(files: FakeFileStore): FakeAudioPlayer {
         status: { isPlaying: false, isFinished: false, positionSec: 0 },
         isReleased: false,
         emitStatus(changes) {
-          if (playback.isReleased) throw new Error(`The player of ${uri} is already released`);
+          if (playback.isReleased) {
+            throw new Error(`The player of ${uri} is already released`);
+          }
           playback.status = { ...playback.status, ...changes };
           listener(playback.status);
         },

@@ -23,12 +23,16 @@ export function createFakeAudioRecorder(
     emitInterruption: () => activeListeners?.onInterruption(),
     async startRecording(listeners) {
       requirePermission(permissions, 'microphone');
-      if (activeListeners || speechRecognizer.activeRecognition) throw new Error('The microphone is already in use');
+      if (activeListeners || speechRecognizer.activeRecognition) {
+        throw new Error('The microphone is already in use');
+      }
       activeListeners = listeners;
       const startedAtMs = Date.now();
       return {
         async stop() {
-          if (activeListeners !== listeners) throw new Error('The recording is already stopped');
+          if (activeListeners !== listeners) {
+            throw new Error('The recording is already stopped');
+          }
           activeListeners = null;
           return files.createTemporaryFile(createWav((Date.now() - startedAtMs) / 1000, COMPRESSED_FORMAT), 'm4a');
         },

@@ -21,8 +21,12 @@ export function createFakeFileTransfer(files: FileStore, network: FakeNetworkMon
   function sendRequest<Response>(request: TransferRequest, getResponse: () => Promise<Response>): Promise<Response> {
     return new Promise((resolve, reject) => {
       const abortError = new Error(`The request to ${request.url} was aborted`);
-      if (request.signal.aborted) throw abortError;
-      if (!network.isConnected()) throw new Error(`The request to ${request.url} failed: no connection`);
+      if (request.signal.aborted) {
+        throw abortError;
+      }
+      if (!network.isConnected()) {
+        throw new Error(`The request to ${request.url} failed: no connection`);
+      }
       request.signal.addEventListener('abort', () => reject(abortError));
       getResponse().then(resolve, reject);
     });
@@ -44,7 +48,9 @@ export function createFakeFileTransfer(files: FileStore, network: FakeNetworkMon
     async downloadFile(request) {
       const { status, content } = await sendRequest(request, async () => fileTransfer.handleDownload(request));
       request.onProgress(1);
-      if (status >= 200 && status < 300) await files.writeFile(request.path, content);
+      if (status >= 200 && status < 300) {
+        await files.writeFile(request.path, content);
+      }
       return { status };
     },
   };

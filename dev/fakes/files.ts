@@ -27,13 +27,17 @@ export function createFakeFileStore(backend: FileBackend): FakeFileStore {
 
   function findPath(uri: string): FilePath {
     const path = [...contents.keys()].find((candidate) => backend.getUri(candidate) === uri);
-    if (!path) throw new Error(`No file exists at URI ${uri}`);
+    if (!path) {
+      throw new Error(`No file exists at URI ${uri}`);
+    }
     return path;
   }
 
   function readFile(path: FilePath): FileContent {
     const content = contents.get(path);
-    if (!content) throw new Error(`No file exists at path ${path}`);
+    if (!content) {
+      throw new Error(`No file exists at path ${path}`);
+    }
     return content.slice();
   }
 

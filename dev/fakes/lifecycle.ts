@@ -18,7 +18,9 @@ export function createFakeLifecycle(): FakeLifecycle {
     isInForeground: () => isInForeground,
     onForegroundChange: (listener) => changes.addListener(listener),
     setForeground(value) {
-      if (value === isInForeground) return;
+      if (value === isInForeground) {
+        return;
+      }
       isInForeground = value;
       changes.emitValue(value);
     },

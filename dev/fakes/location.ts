@@ -21,7 +21,9 @@ export function createFakeLocationProvider(permissions: FakePermissions): FakeLo
     },
     async getCurrentFix() {
       requirePermission(permissions, 'location');
-      if (location.currentFix === 'fail') throw new Error('Location services are off');
+      if (location.currentFix === 'fail') {
+        throw new Error('Location services are off');
+      }
       return location.currentFix === 'hang' ? createPendingPromise() : location.currentFix;
     },
   };

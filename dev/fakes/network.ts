@@ -13,7 +13,9 @@ export function createFakeNetworkMonitor(): FakeNetworkMonitor {
   return {
     isConnected: () => isConnected,
     setConnected(value) {
-      if (value === isConnected) return;
+      if (value === isConnected) {
+        return;
+      }
       isConnected = value;
       changes.emitValue(value);
     },

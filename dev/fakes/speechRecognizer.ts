@@ -21,8 +21,12 @@ export function createFakeSpeechRecognizer(files: FakeFileStore, permissions: Fa
   const events = createEmitter<SpeechEvent>();
 
   function getStartErrorCode(): string | null {
-    if (permissions.statuses.microphone !== 'granted') return 'not-allowed';
-    if (recognizer.availability !== 'available') return 'language-not-supported';
+    if (permissions.statuses.microphone !== 'granted') {
+      return 'not-allowed';
+    }
+    if (recognizer.availability !== 'available') {
+      return 'language-not-supported';
+    }
     return recognizer.activeRecognition ? 'busy' : null;
   }
 
@@ -35,7 +39,9 @@ export function createFakeSpeechRecognizer(files: FakeFileStore, permissions: Fa
       return recognizer.availability === 'hang' ? createPendingPromise() : recognizer.availability;
     },
     async downloadModel(languageTag) {
-      if (recognizer.availability === 'unsupported') throw new Error(`No speech model exists for ${languageTag}`);
+      if (recognizer.availability === 'unsupported') {
+        throw new Error(`No speech model exists for ${languageTag}`);
+      }
       recognizer.downloadedModels.push(languageTag);
       recognizer.availability = 'available';
     },
@@ -49,14 +55,20 @@ export function createFakeSpeechRecognizer(files: FakeFileStore, permissions: Fa
       return events.addListener(listener);
     },
     stopRecognition() {
-      if (recognizer.finishesOnStop) void Promise.resolve().then(() => recognizer.finishRecognition());
+      if (recognizer.finishesOnStop) {
+        void Promise.resolve().then(() => recognizer.finishRecognition());
+      }
     },
     emitEvent(event) {
-      if (event.type === 'end') recognizer.activeRecognition = null;
+      if (event.type === 'end') {
+        recognizer.activeRecognition = null;
+      }
       events.emitValue(event);
     },
     finishRecognition() {
-      if (!recognizer.activeRecognition) return;
+      if (!recognizer.activeRecognition) {
+        return;
+      }
       const wav = createWav((Date.now() - recognizer.activeRecognition.startedAtMs) / 1000, RECORDING_FORMAT);
       recognizer.emitEvent({ type: 'audio_end', uri: files.createTemporaryFile(wav, 'wav') });
       recognizer.emitEvent({ type: 'end' });

@@ -23,12 +23,16 @@ export function createFakeSystemNotifications(permissions: FakePermissions): Fak
       notifications.channelName = name;
     },
     async showNotification(notification) {
-      if (permissions.statuses.notifications === 'granted') notifications.shownNotifications.push(notification);
+      if (permissions.statuses.notifications === 'granted') {
+        notifications.shownNotifications.push(notification);
+      }
     },
     onOpen(listener) {
       const { launchTarget } = notifications;
       notifications.launchTarget = null;
-      if (launchTarget) listener(launchTarget);
+      if (launchTarget) {
+        listener(launchTarget);
+      }
       return taps.addListener(listener);
     },
     async dismissAll() {

@@ -26,7 +26,9 @@ export function createWav(durationSec: number, format: PcmFormat): Uint8Array {
 }
 
 export function readWavDurationSec(wav: Uint8Array): number {
-  if (String.fromCharCode(...wav.subarray(0, 4)) !== 'RIFF') throw new Error('The file is not a WAV file');
+  if (String.fromCharCode(...wav.subarray(0, 4)) !== 'RIFF') {
+    throw new Error('The file is not a WAV file');
+  }
   return (wav.length - HEADER_BYTE_COUNT) / new DataView(wav.buffer).getUint32(BYTE_RATE_OFFSET, true);
 }
 

@@ -40,7 +40,9 @@ export function FakeMapView({
 
   /** Returns where `drag` has moved the pin, or null if it moves the map. */
   function getDraggedPinPoint(drag: Drag): Point | null {
-    if (!pin || !onPinChange || !isPointOnPin(drag.start, projectPosition(pin))) return null;
+    if (!pin || !onPinChange || !isPointOnPin(drag.start, projectPosition(pin))) {
+      return null;
+    }
     return addPoints(projectPosition(pin), drag.translation);
   }
 
@@ -57,7 +59,9 @@ export function FakeMapView({
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // In a browser, a screen that another one covers has no size.
-    if (layout.width > 0) setSize(layout);
+    if (layout.width > 0) {
+      setSize(layout);
+    }
   }
 
   const [activeDrag, dragHandlers] = useDragGesture({

@@ -36,8 +36,11 @@ export function useDragGesture({ onTap, onDragEnd }: DragCallbacks): [Drag | nul
     onResponderRelease(event) {
       const drag = measureDrag(event);
       setActiveDrag(null);
-      if (Math.hypot(drag.translation.x, drag.translation.y) <= MAX_TAP_DISTANCE_PX) onTap(drag.start);
-      else onDragEnd(drag);
+      if (Math.hypot(drag.translation.x, drag.translation.y) <= MAX_TAP_DISTANCE_PX) {
+        onTap(drag.start);
+      } else {
+        onDragEnd(drag);
+      }
     },
   };
   return [activeDrag, handlers];

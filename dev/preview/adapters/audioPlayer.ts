@@ -1,0 +1,21 @@
+import type { AudioPlayer } from '@sightline/mobile/src/adapters/audio';
+
+const STATUS_EVENTS = ['play', 'pause', 'timeupdate', 'ended'];
+
+export const browserAudioPlayer: AudioPlayer = {
+  async startPlayback(uri, listener) {
+    const audio = new Audio(uri);
+    const emitStatus = (): void =>
+      listener({ isPlaying: !audio.paused, isFinished: audio.ended, positionSec: audio.currentTime });
+    STATUS_EVENTS.forEach((type) => audio.addEventListener(type, emitStatus));
+    await audio.play();
+    return {
+      pause: () => audio.pause(),
+      resume: () => void audio.play(),
+      release() {
+        STATUS_EVENTS.forEach((type) => audio.removeEventListener(type, emitStatus));
+        audio.pause();
+      },
+    };
+  },
+};
