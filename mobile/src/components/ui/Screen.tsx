@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../styles/theme';
+
+/** The root of a screen: a header, then `ScrollContent` or a list, then an optional `ScreenFooter`. */
+export function Screen({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,70 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, use, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sheetAppearance } from './sheetAppearance';
+import { SetSheetCountContext } from './SheetHost';
+import { Text } from './Text';
+import { fixedColors } from '../../styles/colors';
+import { sizes, spacing } from '../../styles/layout';
+
+interface SheetProps {
+  title: string;
+  children: ReactNode;
+  onClose(): void;
+}
+
+/**
+ * A modal bottom sheet that is open while it is mounted. `children` render in `SheetHost`, outside the screen's own
+ * contexts. Text inputs belong on a screen instead.
+ */
+export function Sheet({ title, children, onClose }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const setSheetCount = use(SetSheetCountContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setSheetCount((count) => count + 1);
+    return () => setSheetCount((count) => count - 1);
+  }, [setSheetCount]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        <Pressable role="button" aria-label={t('common.dismiss')} onPress={onClose} style={styles.scrim} />
+        <BottomSheet
+          {...sheetAppearance}
+          enablePanDownToClose
+          topInset={insets.top + sizes.touchTarget}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+                {title}
+              </Text>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: fixedColors.scrim },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg + spacing.xs },
+});

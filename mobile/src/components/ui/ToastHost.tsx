@@ -1,0 +1,61 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useServices } from '../../hooks/useServices';
+import { floatingShadow, radii, spacing } from '../../styles/layout';
+import { createThemedStyles } from '../../styles/theme';
+
+const DURATIONS_MS = { success: 3000, error: 6000 };
+
+/** Shows the toast of `useToast`, announces it and plays its haptic. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { adapters, toastStore } = useServices();
+  const toast = useStore(toastStore, (state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    adapters.haptics.playFeedback(toast.kind);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => toastStore.setState({ toast: null }), DURATIONS_MS[toast.kind]);
+    return () => clearTimeout(timer);
+  }, [adapters, toast, toastStore]);
+
+  if (!toast) {
+    return null;
+  }
+  return (
+    <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
+      <Animated.View entering={FadeInUp.duration(180)} role="status" style={styles.toast}>
+        <Icon name={toast.kind === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
+        <Text variant="bodyStrong" color="background" style={styles.message}>
+          {toast.message}
+        </Text>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+    boxShadow: floatingShadow,
+  },
+  message: { flexShrink: 1 },
+}));
