@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../types/unsubscribe';
 import type { FilePath } from './storage';
+import type { Unsubscribe } from '../types/unsubscribe';
 
 export interface AppConfiguration {
   /** The server's address, without a trailing slash. */
@@ -16,7 +16,7 @@ export interface LocaleSettings {
 
 export interface AppLifecycle {
   isInForeground(): boolean;
-  /** A system prompt or the iOS control centre over the app does not count as leaving the foreground. */
+  /** On Android, a permission prompt, the image picker and the share sheet also count as leaving the foreground. */
   onForegroundChange(listener: (isInForeground: boolean) => void): Unsubscribe;
   hideSplashScreen(): void;
   /** Keeps the screen on until the result is called. */

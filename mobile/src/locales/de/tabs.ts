@@ -1,0 +1,8 @@
+export const tabs = {
+  Home: 'Start',
+  Appeals: 'Aufrufe',
+  VoiceNotes: 'Notizen',
+  Notifications: 'Mitteilungen',
+  Settings: 'Einstellungen',
+  withUnread: '{{label}}, {{count}} ungelesen',
+};

@@ -1,0 +1,9 @@
+export const time = {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  dayAndTime: '{{day}}, {{time}}',
+  dayAndApproximateTime: '{{day}}, about {{time}}',
+  // date-fns patterns
+  dayPattern: 'EEE d MMM',
+  fullDatePattern: 'EEE d MMM yyyy',
+};

@@ -1,0 +1,3 @@
+export interface ToastState {
+  toast: { kind: 'success' | 'error'; message: string } | null;
+}
