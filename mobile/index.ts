@@ -1,0 +1,4 @@
+import { nativeAdapters } from './src/adapters/native';
+import { registerApp } from './src/registerApp';
+
+registerApp(nativeAdapters);

@@ -1,0 +1,8 @@
+import { Platform } from 'react-native';
+
+/** Defines tests that exist only under the Jest preset of `platform`. */
+export function describePlatform(platform, defineTests) {
+  if (Platform.OS === platform) {
+    describe(`on ${platform}`, defineTests);
+  }
+}
