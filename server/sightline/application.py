@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from sightline.cleanup import run_cleanup_periodically
 from sightline.clock import Clock, get_system_time
 from sightline.database import create_engine
 from sightline.encryption import EncryptedText
@@ -31,7 +32,6 @@ MAX_JSON_BODY_SIZE = 256 * 1024
 
 
 def create_app(settings: Settings, *, mailer: Mailer, clock: Clock = get_system_time) -> FastAPI:
-    configure_logging()
     EncryptedText.set_secret(settings.data_encryption_key)
     engine = create_engine(settings.database_url)
     resources = Resources(
@@ -54,7 +54,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="Sightline",
         version=version("sightline"),
-        lifespan=run_background_tasks,
+        lifespan=run_lifespan,
         responses=DOCUMENTED_ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
         redirect_slashes=False,
@@ -70,9 +70,14 @@ def create_api() -> FastAPI:
 
 
 @asynccontextmanager
-async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # At startup, because uvicorn can configure its loggers after the application is built.
+    configure_logging()
     resources: Resources = app.state.resources
-    coroutines = (forward_database_events(resources.settings.database_url, app.state.sockets),)
+    coroutines = (
+        forward_database_events(resources.settings.database_url, app.state.sockets),
+        run_cleanup_periodically(resources.database, resources.media_store, resources.clock),
+    )
     async with asyncio.TaskGroup() as task_group:
         tasks = [task_group.create_task(coroutine) for coroutine in coroutines]
         yield

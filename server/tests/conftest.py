@@ -146,13 +146,13 @@ async def third_client(sign_in):
 
 
 @pytest.fixture
-async def server_url(app):
+async def server_url(app, execute_sql):
     """Serve `app` on a loopback port, with its background tasks."""
     server = uvicorn.Server(uvicorn.Config(app, log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         task = asyncio.create_task(server.serve([listener]))
-        while not (server.started or task.done()):  # noqa: ASYNC110 (uvicorn has no event for it)
-            await asyncio.sleep(0.01)
+        while not (await execute_sql(f"SELECT pid FROM {LISTENERS}")).first():
+            assert not task.done()
         yield f"http://127.0.0.1:{listener.getsockname()[1]}"
         server.should_exit = True
         await task

@@ -18,6 +18,7 @@ from sightline_dev.databases import (
     remove_credentials,
 )
 from sightline_dev.mailer import ConsoleMailer
+from sightline_dev.seed import TEST_LOGINS, seed_database
 from sightline_dev.settings import create_settings
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
@@ -50,6 +51,9 @@ async def serve_api(database_url: str, arguments: Namespace) -> None:
         media_directory=arguments.data_directory / "media",
         public_url=arguments.public_url or f"http://localhost:{arguments.port}",
     )
+    if not arguments.temporary_database:
+        await seed_database(settings)
+        print(f"Test logins: {', '.join(TEST_LOGINS)}")
     app = create_app(settings, mailer=ConsoleMailer(arguments.data_directory / "outbox"))
     print(f"API: {settings.public_url} (sign-in codes are printed here)", flush=True)
 

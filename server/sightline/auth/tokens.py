@@ -31,15 +31,17 @@ class UserSession(NamedTuple):
 def issue_token(session: AsyncSession, *, user_id: UUID, secret: str, now: datetime) -> str:
     record = UserSessionRecord(id=uuid4(), user_id=user_id, expires_at=now + TOKEN_LIFETIME)
     session.add(record)
-    return jwt.encode({"jti": str(record.id), "exp": record.expires_at}, secret, ALGORITHM)
+    claims = {"jti": str(record.id), "exp": record.expires_at}
+    return jwt.encode(claims, jwt.Key.from_secret(secret, ALGORITHM), ALGORITHM)
 
 
 def decode_token(token: str, *, secret: str) -> UUID:
     """Verify the signature of `token` and return the id of its `user_sessions` row."""
+    key = jwt.Key.from_secret(secret, ALGORITHM)
     try:
         # The row's `expires_at` is authoritative, and is compared with the application's clock.
         claims = jwt.decode(
-            token, secret, [ALGORITHM], options={"verify_exp": False, "require": ["jti"]}
+            token, key, [ALGORITHM], options={"verify_exp": False, "require": ["jti"]}
         )
         return UUID(claims["jti"])
     except (jwt.InvalidTokenError, ValueError):

@@ -2,7 +2,14 @@ import asyncio
 
 import socketio
 
+from sightline.notifications.delivery import EVENT_CHANNEL
+
 EVENT_TIMEOUT_SECONDS = 20
+# SQL that follows FROM: the workers' established LISTEN connections to the current database.
+LISTENERS = f"""
+    pg_stat_activity
+    WHERE datname = current_database() AND state = 'idle' AND query = 'LISTEN "{EVENT_CHANNEL}"'
+"""
 
 
 class SocketClient:
