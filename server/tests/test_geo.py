@@ -12,7 +12,7 @@ from sightline.geo import (
     encode_geohash7,
     get_cell_centre,
 )
-from tests.strategies import bearings, move_position, positions
+from tests.support.strategies import bearings, move_position, positions
 
 BERLIN = Position(52.52, 13.405)
 
