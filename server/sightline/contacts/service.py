@@ -77,7 +77,8 @@ async def cancel_contact_request(
     record = await _lock_request(session, user_id, request_id, ContactDirection.OUTGOING)
     if record.status is ContactRequestStatus.ACCEPTED:
         raise ApiError(ErrorCode.CONTACT_REQUEST_CLOSED)
-    await _cancel_request(session, record)
+    if record.status in OPEN_STATUSES:
+        await _cancel_request(session, record)
     return await get_contact_request(session, user_id=user_id, request_id=request_id, now=now)
 
 

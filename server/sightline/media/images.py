@@ -53,7 +53,9 @@ def _decode_pixels(file: IO[bytes]) -> Image.Image:
             raise ApiError(ErrorCode.INVALID_IMAGE, field="file")
         source.thumbnail((PHOTO_EDGE_PX, PHOTO_EDGE_PX), reducing_gap=1)
         ImageOps.exif_transpose(source, in_place=True)
-        foreground = source.convert("RGBA")
+        # `convert` would clip 16-bit grey values to white instead of scaling them.
+        eight_bit = source.point(lambda value: value / 257) if source.mode == "I;16" else source
+        foreground = eight_bit.convert("RGBA")
     image = Image.new("RGB", foreground.size, "white")
     image.paste(foreground, mask=foreground)
     return image
