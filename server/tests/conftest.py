@@ -14,7 +14,7 @@ from sightline_dev.databases import create_temporary_database
 from sightline_dev.settings import create_settings
 from tests.support.api import read_json
 from tests.support.fakes import START_TIME, FakeClock, RecordingMailer
-from tests.support.sockets import SocketClient, get_token
+from tests.support.sockets import LISTENERS, SocketClient, get_token
 
 PUBLIC_URL = "https://sightline.example"
 

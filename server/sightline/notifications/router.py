@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from sightline.auth.dependencies import CurrentUserId
-from sightline.dependencies import PageDependency, SessionDependency
+from sightline.dependencies import CurrentTime, PageDependency, SessionDependency
 from sightline.notifications import service
 from sightline.notifications.schemas import NotificationPage
 
@@ -12,9 +12,9 @@ router = APIRouter(tags=["notifications"])
 
 @router.get("/notifications")
 async def list_notifications(
-    user_id: CurrentUserId, session: SessionDependency, page: PageDependency
+    user_id: CurrentUserId, session: SessionDependency, page: PageDependency, now: CurrentTime
 ) -> NotificationPage:
-    return await service.list_notifications(session, user_id=user_id, page=page)
+    return await service.list_notifications(session, user_id=user_id, page=page, now=now)
 
 
 @router.post("/notifications/read-all", status_code=204)

@@ -19,7 +19,7 @@ class Notification(Schema):
     """The case number of `reportId`."""
     match_reason: MatchReason | None
     expires_at: datetime | None
-    """When the contact request expires."""
+    """When the contact request expires; null unless it still awaits the caller's answer."""
 
 
 class NotificationPage(Page[Notification]):

@@ -1,13 +1,20 @@
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import and_, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sightline.models import ContactRequestRecord, MatchRecord, NotificationRecord, ReportRecord
+from sightline.models import (
+    ContactRequestRecord,
+    ContactRequestStatus,
+    MatchRecord,
+    NotificationRecord,
+    ReportRecord,
+)
 from sightline.notifications.schemas import Notification, NotificationPage
 from sightline.pagination import PageRequest, fetch_page, paginate
 from sightline.rows import fetch_row
-from sightline.visibility import VIEWER_ID
+from sightline.visibility import NOW, VIEWER_ID
 
 REF_ID = func.coalesce(
     NotificationRecord.match_id, NotificationRecord.offer_id, NotificationRecord.contact_request_id
@@ -30,7 +37,12 @@ SELECT_NOTIFICATION_PAGE = paginate(
     )
     .outerjoin(MatchRecord, MatchRecord.id == NotificationRecord.match_id)
     .outerjoin(
-        ContactRequestRecord, ContactRequestRecord.id == NotificationRecord.contact_request_id
+        ContactRequestRecord,
+        and_(
+            ContactRequestRecord.id == NotificationRecord.contact_request_id,
+            ContactRequestRecord.status == ContactRequestStatus.PENDING,
+            ContactRequestRecord.expires_at > NOW,
+        ),
     )
     .where(NotificationRecord.user_id == VIEWER_ID),
     NotificationRecord.created_at,
@@ -43,9 +55,9 @@ COUNT_UNREAD = select(func.count()).where(
 
 
 async def list_notifications(
-    session: AsyncSession, *, user_id: UUID, page: PageRequest
+    session: AsyncSession, *, user_id: UUID, page: PageRequest, now: datetime
 ) -> NotificationPage:
-    parameters = {"viewer_id": user_id}
+    parameters = {"viewer_id": user_id, "now": now}
     rows, next_cursor = await fetch_page(session, SELECT_NOTIFICATION_PAGE, page, parameters)
     count_result = await session.execute(COUNT_UNREAD, parameters)
     return NotificationPage(

@@ -3,7 +3,7 @@ from unittest.mock import ANY
 import pytest
 
 from tests.support.api import create_report, get_json, list_matches, list_notifications
-from tests.support.people import create_appeal, create_offer, request_contact
+from tests.support.people import apply_contact_action, create_appeal, create_offer, request_contact
 
 
 @pytest.fixture
@@ -59,6 +59,15 @@ async def test_contact_notification_of_a_witness_names_no_report(first_client, s
             "expiresAt": "2026-06-29T12:00:00Z",
         }
     ]
+
+
+@pytest.mark.parametrize("action", ["accept", "decline"])
+async def test_answered_contact_request_has_no_expiry(first_client, second_client, action):
+    offer = await create_offer(second_client, await create_appeal(first_client))
+
+    await apply_contact_action(second_client, await request_contact(first_client, offer), action)
+
+    assert [item["expiresAt"] for item in await list_notifications(second_client)] == [None]
 
 
 def test_newest_notification_comes_first(notifications):
