@@ -8,6 +8,7 @@ from fastapi import Depends, Header, Query, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.database import Database
+from sightline.idempotency import IDEMPOTENCY_KEY_PATTERN
 from sightline.mail import Mailer
 from sightline.media.store import MediaStore
 from sightline.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest, decode_cursor
@@ -67,7 +68,7 @@ IdempotencyKey = Annotated[
     str | None,
     Header(
         alias="Idempotency-Key",
-        pattern=r"^[ -~]{1,200}$",
+        pattern=IDEMPOTENCY_KEY_PATTERN,
         description="A repeated key returns the resource that the first request created.",
     ),
 ]

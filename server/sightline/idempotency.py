@@ -7,6 +7,8 @@ from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+IDEMPOTENCY_KEY_PATTERN = r"^[ -~]{1,200}$"
+
 
 async def find_created_id(
     session: AsyncSession,

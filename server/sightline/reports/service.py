@@ -47,12 +47,11 @@ async def create_report(
     pepper: str,
     now: datetime,
 ) -> Report:
-    await lock_user(session, user_id=owner_id)
-    existing_id = await find_created_id(
-        session, ReportRecord.owner_id, user_id=owner_id, idempotency_key=idempotency_key
+    existing_report = await find_created_report(
+        session, owner_id=owner_id, idempotency_key=idempotency_key, now=now
     )
-    if existing_id is not None:
-        return await get_own_report(session, owner_id=owner_id, report_id=existing_id, now=now)
+    if existing_report is not None:
+        return existing_report
 
     values = await build_new_columns(body, pepper=pepper, now=now)
     values |= {"id": uuid4(), "owner_id": owner_id, "idempotency_key": idempotency_key}
@@ -63,6 +62,19 @@ async def create_report(
     await _insert_with_case_number(session, values)
     await create_matches(session, report, now=now)
     return await get_own_report(session, owner_id=owner_id, report_id=report.id, now=now)
+
+
+async def find_created_report(
+    session: AsyncSession, *, owner_id: UUID, idempotency_key: str | None, now: datetime
+) -> Report | None:
+    """Lock the owner, which waits for a creation in progress, and look up `idempotency_key`."""
+    await lock_user(session, user_id=owner_id)
+    report_id = await find_created_id(
+        session, ReportRecord.owner_id, user_id=owner_id, idempotency_key=idempotency_key
+    )
+    if report_id is None:
+        return None
+    return await get_own_report(session, owner_id=owner_id, report_id=report_id, now=now)
 
 
 async def update_report(

@@ -57,6 +57,18 @@ async def test_invalid_page_parameter_names_the_field(first_client, field, value
     assert (response.status_code, response.json()["field"]) == (422, field)
 
 
+async def test_report_is_found_by_its_idempotency_key(first_client):
+    report = await create_report(first_client, idempotency_key="draft-1")
+
+    assert await get_json(first_client, "/reports/by-idempotency-key/draft-1") == report
+
+
+async def test_idempotency_key_of_another_user_is_not_found(first_client, second_client):
+    await create_report(first_client, idempotency_key="draft-1")
+
+    assert (await second_client.get("/reports/by-idempotency-key/draft-1")).status_code == 404
+
+
 async def test_shared_view_has_the_values_of_the_appeal(first_client, second_client):
     report = await create_report(
         first_client,
