@@ -1,0 +1,33 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from './useAccount';
+import { useToast } from './useToast';
+import { createDictation, type Dictation } from '../services/voice/dictation';
+
+/** Records from the moment the screen opens, and saves what exists when the screen loses the focus. */
+export function useDictation(): { dictation: Dictation; restartDictation(): void } {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { showSuccess, showFailure } = useToast();
+
+  function confirmSave(isPersisted: boolean): void {
+    if (isPersisted) {
+      showSuccess(t('dictate.saved'));
+    } else {
+      showFailure(t('dictate.notPersisted'));
+    }
+  }
+
+  const [dictation, setDictation] = useState(() => createDictation(account, confirmSave));
+
+  useFocusEffect(
+    useCallback(() => {
+      void dictation.start();
+      return () => void dictation.stop('interruption');
+    }, [dictation]),
+  );
+
+  return { dictation, restartDictation: () => setDictation(createDictation(account, confirmSave)) };
+}

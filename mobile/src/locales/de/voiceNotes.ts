@@ -1,0 +1,52 @@
+export const voiceNotes = {
+  title: 'Sprachnotizen',
+  count_one: '{{count}} Notiz auf diesem Handy',
+  count_other: '{{count}} Notizen auf diesem Handy',
+  emptyTitle: 'Noch keine Sprachnotizen',
+  emptyMessage:
+    'Erzähl, was passiert ist, solange es frisch ist. Eine Notiz bleibt auf diesem Handy, bis du sie an eine Meldung anhängst.',
+  record: 'Notiz aufnehmen',
+  play: 'Sprachnotiz abspielen: {{time}}',
+  pause: 'Sprachnotiz anhalten: {{time}}',
+  noTranscript: 'Kein Transkript',
+  copyTranscript: 'Transkript kopieren',
+  statuses: {
+    local: 'Nur auf diesem Handy',
+    in_draft: 'In einem Entwurf',
+    queued: 'Wartet auf Upload',
+    attached: 'An Meldung angehängt',
+    transcript_only: 'Nur Transkript',
+  },
+  audioMissing: 'Der Ton ließ sich nicht speichern, deine Worte aber schon.',
+  delete: 'Sprachnotiz löschen',
+  deleteTitle: 'Sprachnotiz löschen?',
+  deleteMessages: {
+    local: 'Aufnahme und Transkript gibt es nur auf diesem Handy. Sie lassen sich nicht wiederherstellen.',
+    in_draft: 'Sie ist nicht hochgeladen und fehlt dann auch in deinem Entwurf. Sie lässt sich nicht wiederherstellen.',
+    queued:
+      'Sie ist noch nicht hochgeladen und fehlt dann auch in deiner Meldung. Sie lässt sich nicht wiederherstellen.',
+    attached:
+      'Sie wird aus deinen Sprachnotizen gelöscht. Die Meldung behält die verschlüsselte Kopie und das Transkript.',
+    transcript_only: 'Das Transkript gibt es nur auf diesem Handy. Es lässt sich nicht wiederherstellen.',
+  },
+  deleteConfirm: 'Löschen',
+  deleted: 'Sprachnotiz gelöscht',
+  attach: 'Anhängen',
+  uploadNotice:
+    'Die Aufnahme wird so verschlüsselt, dass nur dieses Handy sie abspielen kann. Das Transkript wird mit der Meldung gespeichert.',
+  newReport: 'Neue Meldung',
+  newReportHint: 'Beginnt mit dieser Notiz und ihrer Uhrzeit',
+  existingReports: 'Deine Meldungen',
+  restrictions: {
+    already_attached: 'Hat diese Notiz schon',
+    limit_reached: 'Hat schon 3 Sprachnotizen',
+    edit_window_closed: 'Lässt sich nicht mehr bearbeiten',
+  },
+  attached: 'Sprachnotiz angehängt',
+  attachNote: 'Sprachnotiz anhängen',
+  chooseNote: 'Sprachnotiz auswählen',
+  chooseReport: 'Meldung auswählen',
+  remove: 'Sprachnotiz entfernen: {{time}}',
+  unreadableTitle: 'Sprachnotiz ({{duration}}) auf diesem Gerät nicht lesbar',
+  unreadableMessage: 'Den Schlüssel hatte nur das Handy, das sie angehängt hat.',
+};

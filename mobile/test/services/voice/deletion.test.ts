@@ -1,0 +1,70 @@
+import { createFakeAdapters } from '@sightline/fakes';
+
+import { deleteReportVoiceKeys, deleteVoiceNote, removeVoiceAttachment } from '../../../src/services/voice/deletion';
+import { downloadVoiceRecording } from '../../../src/services/voice/download';
+import { uploadVoiceNote } from '../../../src/services/voice/upload';
+import { apiMock } from '../../support/apiMock';
+import { listVoiceKeyNames, loadSignedInAccount, mockVoiceApi, storeVoiceNote } from '../../support/voiceNotes';
+
+let adapters, account, records;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  adapters = createFakeAdapters();
+  account = await loadSignedInAccount(adapters);
+  records = mockVoiceApi(adapters);
+  await storeVoiceNote(account);
+  await uploadVoiceNote(account, { noteId: 'note-1', reportId: 'report-1' });
+});
+
+test("deleting a report's keys keeps those of other reports", async () => {
+  await uploadVoiceNote(account, { noteId: 'note-1', reportId: 'report-10' });
+
+  await deleteReportVoiceKeys(account, 'report-1');
+
+  expect(listVoiceKeyNames(adapters)).toEqual([expect.stringContaining('.report-10.')]);
+});
+
+test("deleting a report's keys includes the key of an unfinished upload", async () => {
+  adapters.network.setConnected(false);
+  await expect(uploadVoiceNote(account, { noteId: 'note-1', reportId: 'report-2' })).rejects.toThrow();
+
+  await deleteReportVoiceKeys(account, 'report-2');
+
+  expect(listVoiceKeyNames(adapters)).toEqual([expect.stringContaining('.report-1.')]);
+});
+
+test("deleting a report's keys keeps its local note, unattached", async () => {
+  await deleteReportVoiceKeys(account, 'report-1');
+
+  expect(account.voiceNotes.getState()['note-1'].attachedReportId).toBeNull();
+});
+
+test('removing an attachment deletes its blob and its key', async () => {
+  await removeVoiceAttachment(account, records[0].attachment);
+
+  expect(records).toEqual([]);
+  expect(listVoiceKeyNames(adapters)).toEqual([]);
+});
+
+test('removing an attachment that the server no longer has still deletes its key', async () => {
+  await removeVoiceAttachment(account, records.pop().attachment);
+
+  expect(listVoiceKeyNames(adapters)).toEqual([]);
+});
+
+test('a failed removal keeps the key', async () => {
+  apiMock.onDelete(/^\/voice\//).networkError();
+
+  await expect(removeVoiceAttachment(account, records[0].attachment)).rejects.toMatchObject({ code: 'network' });
+
+  expect(listVoiceKeyNames(adapters)).toHaveLength(1);
+});
+
+test('deleting a local note leaves its attachment readable', async () => {
+  await deleteVoiceNote(account, 'note-1');
+
+  await expect(downloadVoiceRecording(account, records[0].attachment)).resolves.toMatchObject({
+    mimeType: 'audio/mp4',
+  });
+});
