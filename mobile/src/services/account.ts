@@ -7,6 +7,7 @@ import { createTransferClient, type TransferClient } from './transferClient';
 import type { DeviceAdapters } from '../adapters/deviceAdapters';
 import { type AlertState, initialAlertState } from '../stores/alertState';
 import type { Draft } from '../stores/drafts';
+import type { MediaUpload } from '../stores/mediaUploads';
 import type { StoredPlate } from '../stores/plates';
 import { loadRecordStore, type RecordStore } from '../stores/recordStore';
 import { emptyReporterDetails, type ReporterDetails } from '../stores/reporterDetails';
@@ -28,6 +29,7 @@ export interface AccountData extends Omit<AccountOptions, 'onUnauthenticated'> {
   queryClient: QueryClient;
   transferClient: TransferClient;
   drafts: RecordStore<Draft>;
+  mediaUploads: RecordStore<MediaUpload>;
   plates: RecordStore<StoredPlate>;
   voiceNotes: RecordStore<VoiceNote>;
   alertState: StoreApi<AlertState>;
@@ -56,6 +58,7 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
     queryClient,
     transferClient: createTransferClient(options),
     drafts: await loadRecordStore(storage.entries, 'drafts'),
+    mediaUploads: await loadRecordStore(storage.entries, 'mediaUploads'),
     plates: await loadRecordStore(storage.entries, 'plates'),
     voiceNotes: await loadRecordStore(storage.entries, 'voiceNotes'),
     alertState: await loadValueStore(storage.entries, 'alertState', initialAlertState),

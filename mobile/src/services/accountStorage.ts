@@ -1,5 +1,5 @@
 import type { DeviceAdapters } from '../adapters/deviceAdapters';
-import type { FilePath, KeyValueStore, SecureStore } from '../adapters/storage';
+import type { FilePath, KeyValueStore } from '../adapters/storage';
 
 /** The secure store cannot list its keys, so each secret has an empty entry under this prefix. */
 const SECRET_INDEX_PREFIX = 'secrets.';
@@ -7,7 +7,7 @@ const SECRET_INDEX_PREFIX = 'secrets.';
 /** The phone's storage, namespaced by user id. Nothing that belongs to an account is stored any other way. */
 export interface AccountStorage {
   entries: KeyValueStore;
-  secrets: SecureStore;
+  secrets: KeyValueStore;
   getDocumentPath(name: string): FilePath;
   /** A path for a temporary file. It is deleted at the next start of the app and on sign-out. */
   getCachePath(name: string): FilePath;
@@ -25,15 +25,17 @@ export function createAccountStorage(
   userId: string,
 ): AccountStorage {
   const prefix = `${userId}.`;
+  // A request that finishes after the account's deletion must not store its result.
+  let isErased = false;
 
   const entries: KeyValueStore = {
     getItem: (key) => keyValueStore.getItem(prefix + key),
-    setItem: (key, value) => keyValueStore.setItem(prefix + key, value),
+    setItem: async (key, value) => (isErased ? undefined : keyValueStore.setItem(prefix + key, value)),
     removeItem: (key) => keyValueStore.removeItem(prefix + key),
     getAllKeys: () => listKeysWithPrefix(keyValueStore, prefix),
   };
 
-  const secrets: SecureStore = {
+  const secrets: KeyValueStore = {
     getItem: (key) => secureStore.getItem(prefix + key),
     async setItem(key, value) {
       await entries.setItem(SECRET_INDEX_PREFIX + key, '');
@@ -43,6 +45,7 @@ export function createAccountStorage(
       await secureStore.removeItem(prefix + key);
       await entries.removeItem(SECRET_INDEX_PREFIX + key);
     },
+    getAllKeys: () => listKeysWithPrefix(entries, SECRET_INDEX_PREFIX),
   };
 
   function clearCache(): Promise<void> {
@@ -50,7 +53,8 @@ export function createAccountStorage(
   }
 
   async function eraseAll(): Promise<void> {
-    const secretKeys = await listKeysWithPrefix(entries, SECRET_INDEX_PREFIX);
+    isErased = true;
+    const secretKeys = await secrets.getAllKeys();
     await Promise.all(secretKeys.map((key) => secrets.removeItem(key)));
     const entryKeys = await entries.getAllKeys();
     await Promise.all(entryKeys.map((key) => entries.removeItem(key)));

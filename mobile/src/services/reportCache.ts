@@ -10,8 +10,9 @@ export function findListedReport(queryClient: QueryClient, reportId: string): Re
   return getPagedItems(queryClient.getQueryData<ReportList>(queryKeys.reportList)).find(({ id }) => id === reportId);
 }
 
-/** The refetch that follows replaces any older response that is still on its way. */
 function updateList(queryClient: QueryClient, updatePage: (page: ReportPage, index: number) => ReportPage): void {
+  // A response that is still on its way predates the change.
+  void queryClient.cancelQueries({ queryKey: queryKeys.reportList });
   queryClient.setQueryData<ReportList>(
     queryKeys.reportList,
     (list) => list && { ...list, pages: list.pages.map(updatePage) },

@@ -1,15 +1,17 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { showNewAlerts } from './alerts';
 import type { AppServices } from './appServices';
 import type { Unsubscribe } from '../types/unsubscribe';
 
-/** Uploads drafts whenever the app gets a chance to reach the server. */
-export function startSynchronization({ adapters, session, waitUntilRestored }: AppServices): Unsubscribe {
+/** Uploads drafts and checks for alerts whenever the app gets a chance to reach the server. */
+export function startSynchronization({ adapters, i18n, session, waitUntilRestored }: AppServices): Unsubscribe {
   async function synchronize(): Promise<void> {
-    await waitUntilRestored();
+    // The React tree reports a failed restoration. Here it only means that there is no account.
+    await waitUntilRestored().catch(() => undefined);
     const { account, token } = session.store.getState();
     if (account && token) {
-      await account.uploadQueue.processQueue();
+      await Promise.all([account.uploadQueue.processQueue(), showNewAlerts(account, i18n.t)]);
     }
   }
 

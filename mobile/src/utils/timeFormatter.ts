@@ -1,5 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 import type { i18n } from 'i18next';
@@ -21,6 +23,8 @@ export interface TimeFormatter {
   formatApproximateTime(timestamp: string): string;
   /** `Wed 6 Jan 2027, 17:42` */
   formatFullDateAndTime(timestamp: string): string;
+  /** `Now`, `2 min`, `3 h`, and from the next day on as `formatDay`. `instant` can have any offset. */
+  formatAge(instant: string): string;
 }
 
 const MAX_AGE_WITHOUT_YEAR_DAYS = 300;
@@ -48,7 +52,21 @@ export function createTimeFormatter({ t, language }: i18n, uses24HourClock: bool
     );
   }
 
+  function formatAge(instant: string): string {
+    const ageMinutes = differenceInMinutes(new Date(), instant);
+    if (ageMinutes < 1) {
+      return t('time.now');
+    }
+    if (ageMinutes < 60) {
+      return t('time.minutes', { count: ageMinutes });
+    }
+    return isToday(instant)
+      ? t('time.hours', { count: Math.floor(ageMinutes / 60) })
+      : formatDay(toPhoneTimestamp(instant));
+  }
+
   return {
+    formatAge,
     formatTime,
     formatDay,
     formatDayAndTime: (timestamp) => t('time.dayAndTime', { day: formatDay(timestamp), time: formatTime(timestamp) }),

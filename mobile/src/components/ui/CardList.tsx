@@ -35,7 +35,7 @@ export function CardList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   if (items.length === 0) {
     return (
-      <ScrollContent onRefresh={onRefresh}>
+      <ScrollContent onRefresh={onRefresh} style={{ marginBottom: bottomInset }}>
         {header}
         {fallback}
       </ScrollContent>

@@ -2,12 +2,13 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sheetAppearance } from './sheetAppearance';
 import { SetSheetCountContext } from './SheetHost';
 import { Text } from './Text';
+import { useHardwareBackButton } from '../../hooks/useHardwareBackButton';
 import { fixedColors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/layout';
 
@@ -32,13 +33,7 @@ export function Sheet({ title, children, onClose }: SheetProps): ReactNode {
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBackButton(onClose);
 
   return (
     <Portal>

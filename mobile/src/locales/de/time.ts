@@ -1,4 +1,7 @@
 export const time = {
+  now: 'Jetzt',
+  minutes: '{{count}} Min.',
+  hours: '{{count}} Std.',
   today: 'Heute',
   yesterday: 'Gestern',
   dayAndTime: '{{day}}, {{time}}',

@@ -1,4 +1,7 @@
 export const time = {
+  now: 'Now',
+  minutes: '{{count}} min',
+  hours: '{{count}} h',
   today: 'Today',
   yesterday: 'Yesterday',
   dayAndTime: '{{day}}, {{time}}',

@@ -1,0 +1,33 @@
+export const match = {
+  title: 'Treffer',
+  goneTitle: 'Diesen Treffer gibt es nicht mehr',
+  section: 'Treffer',
+  sectionWithCount: 'Treffer · {{count}}',
+  noneTitle: 'Noch keine Treffer',
+  noneMessage: 'Wir sagen dir Bescheid, wenn jemand dieses Fahrzeug oder diesen Vorfall meldet.',
+  reasons: { plate: 'Gleiches Kennzeichen', proximity: 'In der Nähe, gleiche Zeit' },
+  distanceBands: {
+    under_100_m: 'Unter\u00A0100\u00A0m',
+    under_300_m: 'Unter\u00A0300\u00A0m',
+    over_300_m: 'Über\u00A0300\u00A0m',
+  },
+  nearby:
+    'Jemand hat einen Vorfall ganz in der Nähe gemeldet, höchstens 15 Minuten vor oder nach deinem. Es könnte dasselbe Fahrzeug sein.',
+  sameDay: 'Jemand hat dieses Fahrzeug am Tag deines Vorfalls gemeldet.',
+  daysBefore_one: 'Jemand hat dieses Fahrzeug am Tag vor deinem Vorfall gemeldet.',
+  daysBefore_other: 'Jemand hat dieses Fahrzeug {{count}} Tage vor deinem Vorfall gemeldet.',
+  daysAfter_one: 'Jemand hat dieses Fahrzeug am Tag nach deinem Vorfall gemeldet.',
+  daysAfter_other: 'Jemand hat dieses Fahrzeug {{count}} Tage nach deinem Vorfall gemeldet.',
+  yours: 'Deine',
+  theirs: 'Andere',
+  date: 'Datum',
+  time: 'Zeit',
+  approximateTime: 'Gegen {{time}}',
+  vehicle: 'Fahrzeug',
+  distance: 'Abstand',
+  theirDescription: 'Die andere Beschreibung',
+  descriptionNotShared: 'Die Person teilt ihre Beschreibung nicht.',
+  ownReport: 'Deine Meldung',
+  contactNotice:
+    'Kontaktdaten werden nur angezeigt, wenn ihr beide zustimmt. Wir können nicht prüfen, wer die andere Person ist.',
+};

@@ -1,0 +1,69 @@
+import type { TFunction } from 'i18next';
+
+import type { NotificationTarget } from '../adapters/notifications';
+import type { User } from '../types/api';
+import { getCurrentUser, listAppeals, listNotifications } from '../types/api/sdk.gen';
+import { createAppealQuery, getAppealDistanceM } from '../utils/appealSearch';
+import type { AccountData } from './account';
+import { ApiError } from './apiError';
+
+const MAX_SEEN_ID_COUNT = 500;
+const APPEAL_PAGE_SIZE = 100;
+/** One report can match dozens at once. The lists in the app show the rest. */
+const MAX_ALERTS_PER_KIND = 3;
+
+function mergeSeenIds(items: { id: string }[], seenIds: string[]): string[] {
+  return [...new Set([...items.map(({ id }) => id), ...seenIds])].slice(0, MAX_SEEN_ID_COUNT);
+}
+
+async function takeNewNotifications({ alertState }: AccountData, user: User): Promise<NotificationTarget[]> {
+  const { items } = (await listNotifications()).data;
+  const { seenNotificationIds } = alertState.getState();
+  alertState.setState({ seenNotificationIds: mergeSeenIds(items, seenNotificationIds) });
+  return items
+    .filter(({ id, read }) => !read && !seenNotificationIds.includes(id))
+    .filter(({ type }) => user.pushEnabled && (type !== 'match' || user.notifyMatches))
+    .map(({ id, type, refId }) => ({ type, refId, notificationId: id }));
+}
+
+async function takeNewAppeals({ alertState }: AccountData, user: User): Promise<NotificationTarget[]> {
+  const { lastPosition } = alertState.getState();
+  if (!lastPosition || !user.notifyAppeals || !user.pushEnabled) {
+    return [];
+  }
+  const query = { ...createAppealQuery(lastPosition, user.appealRadiusKm), limit: APPEAL_PAGE_SIZE };
+  const { items } = (await listAppeals({ query })).data;
+  const appeals = items.filter((appeal) => getAppealDistanceM(appeal, lastPosition) <= user.appealRadiusKm * 1000);
+  const { seenAppealIds } = alertState.getState();
+  alertState.setState({ seenAppealIds: mergeSeenIds(appeals, seenAppealIds ?? []) });
+  if (!seenAppealIds) {
+    return [];
+  }
+  return appeals
+    .filter(({ id, isOwn, ownOfferId }) => !isOwn && !ownOfferId && !seenAppealIds.includes(id))
+    .map(({ id }) => ({ type: 'appeal', refId: id, notificationId: null }));
+}
+
+/** Shows a system notification, once, for what is new. Its text is fixed, since a lock screen is public. */
+export async function showNewAlerts(account: AccountData, t: TFunction): Promise<void> {
+  async function showAlerts(targets: NotificationTarget[]): Promise<void> {
+    for (const target of targets.slice(0, MAX_ALERTS_PER_KIND)) {
+      await account.adapters.systemNotifications.showNotification({
+        title: t(`alerts.${target.type}.title`),
+        body: t(`alerts.${target.type}.body`),
+        target,
+      });
+    }
+  }
+
+  try {
+    const user = (await getCurrentUser()).data;
+    await showAlerts(await takeNewNotifications(account, user));
+    await showAlerts(await takeNewAppeals(account, user));
+  } catch (error) {
+    // What could not be fetched is still new at the next check.
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+  }
+}
