@@ -1,0 +1,21 @@
+export const photos = {
+  position: 'Foto {{number}} von {{total}}',
+  showNumber: 'Foto {{number}} anzeigen',
+  sources: { camera: 'Foto aufnehmen', photoLibrary: 'Fotos auswählen' },
+  importing: 'Fotos werden vorbereitet',
+  stillImporting: 'Einen Moment, deine Fotos werden noch hinzugefügt.',
+  denied: {
+    camera: 'Der Kamerazugriff ist aus. Erlaube ihn in den Einstellungen oder wähle vorhandene Fotos.',
+    photoLibrary: 'Der Fotozugriff ist aus. Erlaube ihn in den Einstellungen oder nimm jetzt ein Foto auf.',
+    both: 'Kamera- und Fotozugriff sind aus. Erlaube sie in den Einstellungen oder mach ohne Fotos weiter.',
+  },
+  removeNumber: 'Foto {{number}} entfernen',
+  removeTitle: 'Dieses Foto entfernen?',
+  removeMessage: 'In Sightline aufgenommene Fotos liegen nicht in deiner Galerie und lassen sich nicht zurückholen.',
+  remove: 'Foto entfernen',
+  failed_one: '{{count}} Foto wurde nicht hochgeladen',
+  failed_other: '{{count}} Fotos wurden nicht hochgeladen',
+  zoomIn: 'Vergrößern',
+  zoomOut: 'Verkleinern',
+  loadFailed: 'Dieses Foto ließ sich nicht laden. Prüfe deine Verbindung.',
+};

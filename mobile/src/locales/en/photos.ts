@@ -1,0 +1,21 @@
+export const photos = {
+  position: 'Photo {{number}} of {{total}}',
+  showNumber: 'Show photo {{number}}',
+  sources: { camera: 'Take a photo', photoLibrary: 'Choose photos' },
+  importing: 'Preparing photos',
+  stillImporting: 'One moment, your photos are still being added.',
+  denied: {
+    camera: 'Camera access is off. Allow it in settings, or choose photos you already have.',
+    photoLibrary: 'Photo access is off. Allow it in settings, or take a photo now.',
+    both: 'Camera and photo access are off. Allow them in settings, or carry on without photos.',
+  },
+  removeNumber: 'Remove photo {{number}}',
+  removeTitle: 'Remove this photo?',
+  removeMessage: 'Photos taken in Sightline are not in your photo library, so they cannot be brought back.',
+  remove: 'Remove photo',
+  failed_one: '{{count}} photo was not uploaded',
+  failed_other: '{{count}} photos were not uploaded',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  loadFailed: 'This photo could not be loaded. Check your connection.',
+};

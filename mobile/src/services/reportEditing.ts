@@ -1,0 +1,80 @@
+import type { AccountData } from './account';
+import { getAuthOptions } from './accountAuth';
+import { deleteUploadedPhoto, persistPhoto } from './photos';
+import { cacheReport } from './reportCache';
+import { savePlate } from './reportPlates';
+import { enqueueMedia, listReportUploads, removeUpload } from './uploads/mediaUploads';
+import { removeVoiceAttachment } from './voice/deletion';
+import { findPlate } from '../stores/plates';
+import type { Report } from '../types/api';
+import { updateReport } from '../types/api/sdk.gen';
+import { createUpdateBody, type ReportFormValues } from '../utils/reportValues';
+
+export function createEditValues(account: AccountData, report: Report): ReportFormValues {
+  const plate = findPlate(account.plates.getState(), report);
+  return {
+    plate: plate ?? '',
+    keepsUnknownPlate: report.hasPlate && plate === null,
+    vehicleType: report.vehicleType,
+    vehicleColour: report.vehicleColour,
+    description: report.description,
+    photos: [],
+    voiceNoteIds: [],
+    removedMediaIds: [],
+    occurredAt: report.occurredAt,
+    location: { lat: report.lat, lng: report.lng, source: 'report' },
+    seekWitnesses: report.seekWitnesses,
+    shareDescriptionWithMatches: report.shareDescriptionWithMatches,
+  };
+}
+
+interface ReportEdit {
+  report: Report;
+  /** The values that the form was opened with. A field that another phone has changed since is not overwritten. */
+  initialValues: ReportFormValues;
+  values: ReportFormValues;
+}
+
+async function sendChangedFields(account: AccountData, { report, initialValues, values }: ReportEdit): Promise<Report> {
+  const body = createUpdateBody(initialValues, values);
+  if (Object.keys(body).length === 0) {
+    return report;
+  }
+  const { data } = await updateReport({ path: { id: report.id }, body, ...getAuthOptions(account) });
+  if (body.plate !== undefined) {
+    await savePlate(account, data, body.plate);
+  }
+  return data;
+}
+
+/** Returns `report` without the deleted media. */
+async function deleteMedia(account: AccountData, report: Report, mediaIds: readonly string[]): Promise<Report> {
+  const isRemoved = ({ id }: { id: string }): boolean => mediaIds.includes(id);
+  await Promise.all([
+    ...report.photos.filter(isRemoved).map(({ id }) => deleteUploadedPhoto(account, id)),
+    ...report.voiceAttachments.filter(isRemoved).map((attachment) => removeVoiceAttachment(account, attachment)),
+  ]);
+  await Promise.all(
+    listReportUploads(account, report.id)
+      .filter(isRemoved)
+      .map((upload) => removeUpload(account, upload)),
+  );
+  return {
+    ...report,
+    photos: report.photos.filter((photo) => !isRemoved(photo)),
+    voiceAttachments: report.voiceAttachments.filter((attachment) => !isRemoved(attachment)),
+  };
+}
+
+/** Sends changes and deletions at once, and queues new media. Safe to repeat after a failed request. */
+export async function saveReportEdit(account: AccountData, edit: ReportEdit): Promise<void> {
+  const { photos, voiceNoteIds, removedMediaIds } = edit.values;
+  let report = await sendChangedFields(account, edit);
+  try {
+    report = await deleteMedia(account, report, removedMediaIds);
+  } finally {
+    cacheReport(account.queryClient, report);
+  }
+  const persistedPhotos = await Promise.all(photos.map((photo) => persistPhoto(account, photo)));
+  await enqueueMedia(account, report.id, { photos: persistedPhotos, voiceNoteIds });
+}
