@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/layout';
+import type { IconName } from '../../types/iconName';
+import { ListRow } from './ListRow';
+
+interface ControlRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+/** A row with a wide control, which moves below the text when there is no room beside it. */
+export function ControlRow({ children, ...rowProps }: ControlRowProps): ReactNode {
+  return (
+    <View role="group" aria-label={rowProps.title} style={styles.row}>
+      <View style={styles.text}>
+        <ListRow {...rowProps} />
+      </View>
+      <View style={styles.control}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexBasis: 164 },
+  control: { maxWidth: '100%', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,29 @@
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+
+const mutationKey = ['sharing'];
+
+interface Sharing {
+  isPending: boolean;
+  /** Another control's file is being prepared or shared. */
+  isBlocked: boolean;
+  /** Runs `shareFile`, unless a file is already being shared: the system has only one share sheet. */
+  startSharing(shareFile: () => Promise<void>): void;
+}
+
+export function useSharing(onError: (error: Error) => void): Sharing {
+  const queryClient = useQueryClient();
+  const pendingCount = useIsMutating({ mutationKey });
+  const { isPending, mutate } = useMutation({
+    mutationKey,
+    mutationFn: (shareFile: () => Promise<void>) => shareFile(),
+    onError,
+  });
+
+  function startSharing(shareFile: () => Promise<void>): void {
+    if (queryClient.isMutating({ mutationKey }) === 0) {
+      mutate(shareFile);
+    }
+  }
+
+  return { isPending, isBlocked: pendingCount > 0 && !isPending, startSharing };
+}

@@ -1,0 +1,26 @@
+export const signIn = {
+  welcome: {
+    title: 'Bei Sightline anmelden',
+    message: 'Statt eines Passworts bekommst du einen Code per E-Mail. Bist du neu, entsteht dabei dein Konto.',
+  },
+  expired: {
+    title: 'Bitte melde dich erneut an',
+    message:
+      'Dieses Handy wurde abgemeldet. Darauf ist nichts verloren gegangen: Mit derselben Adresse machst du weiter, wo du warst.',
+  },
+  code: {
+    title: 'Sieh in dein Postfach',
+    message: 'Wir haben dir einen 6-stelligen Code geschickt. Er gilt 10 Minuten.',
+  },
+  emailLabel: 'E-Mail-Adresse',
+  emailPlaceholder: 'name@example.org',
+  sendCode: 'Code senden',
+  changeEmail: 'Ändern',
+  codeDigit: 'Ziffer des Codes',
+  codeIncomplete: 'Gib alle 6 Ziffern des Codes ein.',
+  submit: 'Anmelden',
+  resendCountdown: 'Neuer Code in 0:{{seconds}} möglich',
+  resendCode: 'Neuen Code senden',
+  codeResent: 'Neuer Code gesendet',
+  privacyNote: 'Andere sehen nie, wer du bist oder wo genau du warst.',
+};

@@ -1,0 +1,3 @@
+import { ReportExportScreen } from '../screens/ReportExportScreen';
+
+export const exportScreens = { ReportExport: ReportExportScreen };

@@ -1,0 +1,29 @@
+import { formatISO } from 'date-fns/formatISO';
+
+import type { AccountData } from './account';
+import type { Session } from './session';
+import { deleteCurrentUser, signOut } from '../types/api/sdk.gen';
+
+/** Does not wait for the server: offline, the token cannot be revoked, but its only copy is deleted. */
+export async function signOutOfDevice(account: AccountData, session: Session): Promise<void> {
+  const token = account.getToken();
+  await session.endSession();
+  if (token) {
+    signOut({ auth: token }).catch(() => undefined);
+  }
+}
+
+export async function deleteAccount(account: AccountData, session: Session): Promise<void> {
+  await deleteCurrentUser();
+  try {
+    await session.endSession();
+  } finally {
+    await account.storage.eraseAll();
+  }
+}
+
+export async function shareAccountData({ adapters, storage, transferClient }: AccountData): Promise<void> {
+  const path = storage.getCachePath(`Sightline-${formatISO(new Date(), { representation: 'date' })}.zip`);
+  await transferClient.downloadFile({ route: '/users/me/export', path });
+  await adapters.documents.shareFile(path, 'application/zip');
+}
