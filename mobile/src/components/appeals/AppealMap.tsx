@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { AppealSearch } from '../../hooks/useAppealSearch';
+import { useAdapters } from '../../hooks/useServices';
+import { floatingShadow, spacing } from '../../styles/layout';
+import { countAppealsByCell } from '../../utils/appealMap';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+
+interface AppealMapProps {
+  search: AppealSearch;
+  /** The height of the collapsed sheet. */
+  bottomInset: number;
+  onCellPress(cellId: string): void;
+}
+
+export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { MapView } = useAdapters();
+  // Markers render after the list, so their number does not delay the first content.
+  const appeals = useDeferredValue(search.appeals);
+  const cells = useMemo(
+    () =>
+      countAppealsByCell(appeals).map(({ count, ...cell }) => ({
+        ...cell,
+        marker: { count, label: t('appeals.marker', { count }) },
+      })),
+    [appeals, t],
+  );
+
+  return (
+    <>
+      <MapView
+        isInteractive
+        label={t('appeals.mapLabel')}
+        region={search.region}
+        cells={cells}
+        userPosition={search.devicePosition}
+        bottomInset={bottomInset}
+        style={StyleSheet.absoluteFill}
+        onCellPress={onCellPress}
+        onCenterChange={search.setMapCenter}
+      />
+      <View style={[styles.controls, styles.topControls, { top: insets.top + spacing.md }]}>
+        {search.canSearchMapCenter && (
+          <Button
+            isCompact
+            variant="surface"
+            icon="search"
+            label={t('appeals.searchArea')}
+            style={styles.floating}
+            onPress={search.searchMapCenter}
+          />
+        )}
+      </View>
+      <View style={[styles.controls, { bottom: bottomInset + spacing.lg }]}>
+        <Button
+          isCompact
+          variant="surface"
+          icon="eye"
+          label={t('offers.own.listTitle')}
+          style={styles.floating}
+          onPress={() => navigation.navigate('MyStatements')}
+        />
+        <IconButton
+          variant="surface"
+          icon={search.source === 'device' ? 'navigate' : 'navigate-outline'}
+          label={t('appeals.locate')}
+          style={styles.floating}
+          onPress={search.searchDevicePosition}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  topControls: { justifyContent: 'center' },
+  floating: { flexShrink: 1, boxShadow: floatingShadow },
+});
