@@ -6,26 +6,14 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api import get_error
+from tests.support.api import create_report, get_error
 from tests.support.media import CIPHERTEXT, VOICE_QUERY, build_image
 from tests.support.people import REQUESTER_DETAIL, STATEMENT
-from tests.support.scenario import create_scenario
+from tests.support.scenario import create_scenario, get_route_resource
 
 OPENAPI = json.loads((Path(__file__).parents[1] / "openapi.json").read_bytes())
 ROUTES = [f"{method.upper()} {path}" for path, item in OPENAPI["paths"].items() for method in item]
 PUBLIC_ROUTES = {"POST /auth/code", "POST /auth/verify", "GET /health", "GET /verification/{token}"}
-
-# The attribute of the scenario that supplies `{id}`, by the path's first segment.
-RESOURCE_NAMES = {
-    "reports": "report",
-    "appeals": "report",
-    "matches": "match",
-    "notifications": "notification",
-    "photos": "photo",
-    "voice": "attachment",
-    "offers": "offer",
-    "contact-requests": "contact_request",
-}
 
 
 async def send_valid_request(client, route, resource_id):
@@ -57,7 +45,7 @@ async def test_route_refuses_a_missing_token(anonymous_client, route):
 
 @pytest.mark.parametrize("route", [route for route in ROUTES if "{id}" in route])
 async def test_route_treats_another_users_resource_as_missing(third_client, scenario, route):
-    resource = getattr(scenario, RESOURCE_NAMES[route.split("/")[1]])
+    resource = get_route_resource(scenario, route)
     if route == "POST /reports/{id}/offers":
         # Only a report that never had an appeal is unknown to witnesses.
         resource = scenario.witness_report
@@ -66,6 +54,20 @@ async def test_route_treats_another_users_resource_as_missing(third_client, scen
 
     assert get_error(response) == (404, "not_found")
     assert response.text == (await send_valid_request(third_client, route, uuid4())).text
+
+
+def test_every_path_parameter_is_covered():
+    routes = {route for route in ROUTES if "{" in route.replace("{id}", "")} - PUBLIC_ROUTES
+
+    assert routes == {"GET /reports/by-idempotency-key/{key}"}
+
+
+async def test_another_users_idempotency_key_is_unknown(first_client, second_client):
+    await create_report(first_client, idempotency_key="draft")
+
+    response = await second_client.get("/reports/by-idempotency-key/draft")
+
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("path", ["/flags", "/blocks"])

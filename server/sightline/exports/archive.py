@@ -51,7 +51,7 @@ class UserArchive:
             user = await get_user(session, user_id=user_id)
         yield self._build_json_member("user.json", user)
 
-        notifications = await self._fetch_all(partial(list_notifications, user_id=user_id))
+        notifications = await self._fetch_all(partial(list_notifications, user_id=user_id, now=now))
         yield self._build_json_member("notifications.json", notifications)
 
         requests = await self._fetch_all(partial(list_contact_requests, user_id=user_id, now=now))
