@@ -22,6 +22,10 @@ const LOCALES = ['de-AT', 'de-DE', 'en-AU', 'en-GB', 'en-US'];
 const listener = jest.fn();
 const getPlatformVersion = jest.spyOn(Platform, 'Version', 'get');
 
+function readLibrarySource(relativePath) {
+  return readFileSync(require.resolve(`expo-speech-recognition/${relativePath}`), 'utf8');
+}
+
 async function startRecognition(languageTag = 'en-GB') {
   await speechRecognizer.getAvailability(languageTag);
   return speechRecognizer.startRecognition(languageTag, listener);
@@ -130,11 +134,21 @@ describePlatform('android', () => {
 
     expect(SpeechModule.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({ locale: 'de-DE' });
   });
+
+  test('the installed Kotlin source is patched to log no transcript', () => {
+    const source = readLibrarySource('android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt');
+
+    expect(source.match(/log\("on\w*Results.*/g)).toEqual([
+      'log("onResults()")',
+      'log("onPartialResults()")',
+      'log("onSegmentResults()")',
+    ]);
+  });
 });
 
 describePlatform('ios', () => {
   test('the installed Swift source is patched to fail before it creates a cloud request', () => {
-    const source = readFileSync(require.resolve('expo-speech-recognition/ios/ExpoSpeechRecognizer.swift'), 'utf8');
+    const source = readLibrarySource('ios/ExpoSpeechRecognizer.swift');
 
     const [sourceBeforeRequest] = source.split('Self.prepareRequest(');
 
