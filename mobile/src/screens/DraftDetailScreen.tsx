@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardDraftButton } from '../components/drafts/DiscardDraftButton';
 import { DraftContent } from '../components/drafts/DraftContent';
-import { IncidentActions } from '../components/drafts/IncidentActions';
+import { IncidentActions } from '../components/reports/IncidentActions';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollContent } from '../components/ui/ScrollContent';

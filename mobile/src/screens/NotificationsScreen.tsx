@@ -8,7 +8,6 @@ import { NotificationPermissionBanner } from '../components/notifications/Notifi
 import { Button } from '../components/ui/Button';
 import { CardList } from '../components/ui/CardList';
 import { EmptyState } from '../components/ui/EmptyState';
-import { IconButton } from '../components/ui/IconButton';
 import { OfflineBanner } from '../components/ui/OfflineBanner';
 import { QueryFallback } from '../components/ui/QueryFallback';
 import { Screen } from '../components/ui/Screen';
@@ -50,25 +49,20 @@ export function NotificationsScreen(): ReactNode {
     if (previousNotification && getGroup(previousNotification) === getGroup(notification)) {
       return card;
     }
-    return <Section label={t(`notifications.${getGroup(notification)}`)}>{card}</Section>;
+    const action = { label: t('notifications.markAllRead'), onPress: markAllRead.mutate };
+    return (
+      <Section
+        label={t(`notifications.${getGroup(notification)}`)}
+        action={index === 0 && unreadCount > 0 ? action : undefined}
+      >
+        {card}
+      </Section>
+    );
   }
 
   return (
     <Screen>
-      <TabHeader
-        title={t('notifications.title')}
-        trailing={
-          unreadCount > 0 && (
-            <IconButton
-              icon="checkmark-done"
-              variant="secondary"
-              label={t('notifications.markAllRead')}
-              isDisabled={markAllRead.isPending}
-              onPress={markAllRead.mutate}
-            />
-          )
-        }
-      />
+      <TabHeader title={t('notifications.title')} />
       <OfflineBanner />
       <CardList
         items={notifications}

@@ -1,11 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { isFuture } from 'date-fns/isFuture';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportMatches } from '../components/matches/ReportMatches';
 import { ReportWitnesses } from '../components/offers/ReportWitnesses';
-import { ReportActions } from '../components/reports/ReportActions';
+import { IncidentActions } from '../components/reports/IncidentActions';
 import { ReportContent } from '../components/reports/ReportContent';
 import { ReportHeading } from '../components/reports/ReportHeading';
 import { ReportMenu } from '../components/reports/ReportMenu';
@@ -20,6 +21,7 @@ import { hasErrorCode } from '../services/apiError';
 
 export function ReportDetailScreen({ route }: StaticScreenProps<{ reportId: string }>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useReport(route.params.reportId);
   const report = query.data;
@@ -48,7 +50,10 @@ export function ReportDetailScreen({ route }: StaticScreenProps<{ reportId: stri
         <ReportMatches report={report} />
         <ReportWitnesses report={report} />
       </ScrollContent>
-      <ReportActions report={report} />
+      <IncidentActions
+        onEdit={isFuture(report.editableUntil) ? () => navigation.navigate('EditReport', route.params) : undefined}
+        onExport={() => navigation.navigate('ReportExport', route.params)}
+      />
     </Screen>
   );
 }

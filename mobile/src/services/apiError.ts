@@ -27,6 +27,14 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** A rejection handler for a request whose resource may not exist. */
+export function ignoreNotFound(error: unknown): null {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+  return null;
+}
+
 export function getErrorMessage(error: unknown, t: TFunction): string {
   return error instanceof ApiError ? t([`errors.${error.code}`, 'errors.unexpected']) : t('errors.unexpected');
 }

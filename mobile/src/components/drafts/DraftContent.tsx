@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IncidentCard } from './IncidentCard';
+import { IncidentCard } from '../reports/IncidentCard';
 import { useDraftStatus } from '../../hooks/uploadStatus';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useVoicePlayer } from '../../hooks/useVoicePlayer';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useReport } from '../../hooks/reports';
 import type { Match } from '../../types/api';
 import { Card } from '../ui/Card';
+import { ExpandableText } from '../ui/ExpandableText';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
@@ -28,9 +29,11 @@ export function MatchContent({ match }: { match: Match }): ReactNode {
       <MatchComparison match={match} report={report} />
       <Section label={t('match.theirDescription')}>
         <Card>
-          <Text color={match.description ? 'text' : 'textSecondary'}>
-            {match.description ?? t('match.descriptionNotShared')}
-          </Text>
+          {match.description ? (
+            <ExpandableText text={match.description} />
+          ) : (
+            <Text color="textSecondary">{t('match.descriptionNotShared')}</Text>
+          )}
         </Card>
       </Section>
       <Notice icon="shield-checkmark" message={t('match.contactNotice')} />

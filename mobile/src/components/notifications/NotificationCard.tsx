@@ -79,7 +79,9 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
       <IconCircle icon={icon} tone={tone} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
           <View style={styles.age}>
             <Text variant="caption" color="textSecondary">
               {formatAge(notification.createdAt)}
@@ -98,11 +100,11 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
+  title: { flex: 1, minWidth: '65%' },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
+    alignItems: 'baseline',
     columnGap: spacing.sm,
   },
   age: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },

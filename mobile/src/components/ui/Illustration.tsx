@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Icon } from './Icon';
@@ -8,7 +8,7 @@ import { radii } from '../../styles/layout';
 import { useColors } from '../../styles/theme';
 import type { IconName } from '../../types/iconName';
 
-const SIZE = 168;
+const SHORT_SCREEN_HEIGHT = 700;
 
 interface IllustrationProps {
   icon: IconName;
@@ -18,10 +18,11 @@ interface IllustrationProps {
 /** A round street map with a pin that holds `icon`. */
 export function Illustration({ icon, tone = 'primary' }: IllustrationProps): ReactNode {
   const colors = useColors();
+  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 108 : 168;
   const pinColor = colors[tones[tone].foreground];
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width={SIZE} height={SIZE} viewBox="0 0 168 168">
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      <Svg width={size} height={size} viewBox="0 0 168 168">
         <Rect width={168} height={168} fill={colors.mapLand} />
         <G transform="rotate(-16 84 84)">
           <Rect x={124} y={28} width={60} height={48} fill={colors.mapPark} />
@@ -33,20 +34,19 @@ export function Illustration({ icon, tone = 'primary' }: IllustrationProps): Rea
         <Path d="M84 118c-9-12-28-29-28-48a28 28 0 0 1 56 0c0 19-19 36-28 48z" fill={pinColor} />
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={28} color="onPrimary" />
+        <Icon name={icon} size={size / 6} color="onPrimary" />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: SIZE, height: SIZE, overflow: 'hidden', borderRadius: radii.full },
+  frame: { overflow: 'hidden', borderRadius: radii.full },
   icon: {
     position: 'absolute',
-    top: 42,
-    left: 56,
-    width: 56,
-    height: 56,
+    top: '25%',
+    width: '100%',
+    height: '33.3%',
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -6,6 +6,7 @@ export const common = {
   done: 'Fertig',
   moreActions: 'Weitere Aktionen',
   loading: 'Wird geladen',
+  readAll: 'Alles lesen',
   showMore: 'Mehr anzeigen',
   tryAgain: 'Erneut versuchen',
   goBack: 'Zurückgehen',

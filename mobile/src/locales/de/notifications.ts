@@ -8,7 +8,7 @@ export const notifications = {
   emptyMessage: 'Treffer, Zeugenaussagen und Kontaktanfragen zu deinen Meldungen erscheinen hier.',
   permissionTitle: 'Mitteilungen sind ausgeschaltet',
   permissionMessage:
-    'Erlaube sie, um auch bei geschlossener App von Treffern und Zeugen zu erfahren. Hier erscheint trotzdem alles.',
+    'Erlaube sie, um auch bei geschlossener App von Treffern und Zeugen zu erfahren. In der App erscheint trotzdem alles.',
   allow: 'Mitteilungen erlauben',
   plate: { title: 'Gleiches Kennzeichen', message: 'Jemand hat das Fahrzeug aus {{caseNumber}} ebenfalls gemeldet.' },
   proximity: {

@@ -8,7 +8,7 @@ export const notifications = {
   emptyMessage: 'Matches, witness statements and contact requests for your reports appear here.',
   permissionTitle: 'Notifications are turned off',
   permissionMessage:
-    'Allow them to hear about matches and witnesses while Sightline is closed. Everything still appears here.',
+    'Allow them to hear about matches and witnesses while Sightline is closed. Everything still appears in the app.',
   allow: 'Allow notifications',
   plate: { title: 'Same plate reported', message: 'Someone else reported the vehicle in {{caseNumber}}.' },
   proximity: { title: 'Nearby, same time', message: 'Another incident was reported close to {{caseNumber}}.' },
