@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from './useAccount';
+import { useSessionState } from './useSessionState';
 import { useToast } from './useToast';
 import { createDictation, type Dictation } from '../services/voice/dictation';
 
@@ -10,6 +11,7 @@ import { createDictation, type Dictation } from '../services/voice/dictation';
 export function useDictation(): { dictation: Dictation; restartDictation(): void } {
   const { t } = useTranslation();
   const account = useAccount();
+  const { token } = useSessionState();
   const { showSuccess, showFailure } = useToast();
 
   function confirmSave(isPersisted: boolean): void {
@@ -28,6 +30,13 @@ export function useDictation(): { dictation: Dictation; restartDictation(): void
       return () => void dictation.stop('interruption');
     }, [dictation]),
   );
+
+  // After a refused token, sign-in covers the screen without taking its focus.
+  useEffect(() => {
+    if (!token) {
+      void dictation.stop('interruption');
+    }
+  }, [dictation, token]);
 
   return { dictation, restartDictation: () => setDictation(createDictation(account, confirmSave)) };
 }

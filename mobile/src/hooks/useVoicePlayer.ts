@@ -7,7 +7,6 @@ import { useAccount } from './useAccount';
 import { useToast } from './useToast';
 import { UnreadableRecordingError } from '../services/voice/blob';
 import { createVoicePlayer, type Track, type TrackState, type VoicePlayer } from '../services/voice/player';
-import { formatDuration } from '../utils/duration';
 
 /** The player that a screen's recordings share. It stops when the screen loses the focus. */
 export function useVoicePlayer(): VoicePlayer {
@@ -40,7 +39,7 @@ export function useTrackPlayback(player: VoicePlayer, track: Track): TrackPlayba
 
   function handleError(error: unknown): void {
     if (error instanceof UnreadableRecordingError) {
-      showFailure(t('voiceNotes.unreadableTitle', { duration: formatDuration(track.durationSec) }));
+      showFailure(t('voiceNotes.unreadableTitle'));
     } else {
       showError(error);
     }

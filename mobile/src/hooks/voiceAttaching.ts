@@ -18,7 +18,7 @@ export interface AttachTarget {
   caseNumber: string | null;
   occurredAt: string;
   description: string;
-  vehicleType: VehicleType;
+  vehicleType: VehicleType | null;
   restriction: AttachRestriction | null;
 }
 

@@ -66,7 +66,7 @@ export function DictateScreen({ route: { params: form } }: DictateScreenProps): 
     <Screen>
       <ScreenHeader
         isModal
-        title={t('dictate.title')}
+        title={t(phase.name === 'saved' ? 'dictate.savedTitle' : 'dictate.title')}
         trailing={phase.name === 'saved' && <DeleteVoiceNoteButton note={phase.note} onDeleted={navigation.goBack} />}
       />
       {renderPhase()}

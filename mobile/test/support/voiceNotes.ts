@@ -1,7 +1,6 @@
-import { createFakeAdapters, createWav, RECORDING_FORMAT } from '@sightline/fakes';
+import { createWav, RECORDING_FORMAT } from '@sightline/fakes';
 
 import { apiMock } from './apiMock';
-import { createAppServices } from '../../src/services/appServices';
 import { getNoteDirectoryName } from '../../src/stores/voiceNotes';
 
 /** Stores a note and its WAV file, as a finished dictation does. The file lasts one second whatever `durationSec` is. */
@@ -82,9 +81,10 @@ export function listVoiceKeyNames({ secureStore }) {
   return [...secureStore.entries.keys()].filter((name) => name.includes('.voice.'));
 }
 
-/** Signs in without rendering. A second call with the same `adapters` is a restart of the app. */
-export async function loadSignedInAccount(adapters = createFakeAdapters(), userId = 'user-1') {
-  const { session } = createAppServices(adapters);
-  await session.startSession(userId, `token-of-${userId}`);
+/** Returns a new account object that holds only what was written to storage, as after a restart. */
+export async function reloadAccount(session) {
+  const { account, token } = session.store.getState();
+  await session.endSession();
+  await session.startSession(account.userId, token);
   return session.store.getState().account;
 }

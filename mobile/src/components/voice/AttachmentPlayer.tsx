@@ -27,8 +27,8 @@ export function AttachmentPlayer({
       <Notice
         icon="lock-closed"
         tone="neutral"
-        title={t('voiceNotes.unreadableTitle', { duration: formatDuration(attachment.durationSec) })}
-        message={t('voiceNotes.unreadableMessage')}
+        title={t('voiceNotes.unreadableTitle')}
+        message={t('voiceNotes.unreadableMessage', { duration: formatDuration(attachment.durationSec) })}
       />
     );
   }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { NotePlayer } from './NotePlayer';
 import { SpeechModelNotice } from './SpeechModelNotice';
-import { TranscriptExcerpt } from './TranscriptExcerpt';
 import { VoiceNoteHeading } from './VoiceNoteHeading';
 import { useVoicePlayer } from '../../hooks/useVoicePlayer';
 import type { StopReason } from '../../services/voice/dictation';
@@ -14,6 +13,7 @@ import { MAX_DESCRIPTION_LENGTH } from '../../utils/reportValidation';
 import { countCharacters } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ExpandableText } from '../ui/ExpandableText';
 import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { ScreenFooter } from '../ui/ScreenFooter';
@@ -45,7 +45,8 @@ export function DictationResult({
   const hasTranscript = note.transcript !== '';
   // Without a transcript, the recording is all that can be added.
   const [attachesRecording, setAttachesRecording] = useState(!hasTranscript && !isReportFull);
-  const attachmentHint = t(isReportFull ? 'dictate.reportIsFull' : 'voiceNotes.uploadNotice');
+  const uploadNotice = t(hasTranscript ? 'voiceNotes.uploadNotice' : 'dictate.audioOnlyUploadNotice');
+  const attachmentHint = isReportFull ? t('dictate.reportIsFull') : uploadNotice;
   const formActionLabel = t(hasTranscript ? 'dictate.insertTranscript' : 'voiceNotes.attach');
   return (
     <>
@@ -60,7 +61,7 @@ export function DictationResult({
           <VoiceNoteHeading note={note} />
           <NotePlayer player={player} note={note} />
           {hasTranscript ? (
-            <TranscriptExcerpt transcript={note.transcript} lineCount={8} />
+            <ExpandableText text={note.transcript} />
           ) : (
             <Text variant="excerpt" color="textSecondary">
               {t(

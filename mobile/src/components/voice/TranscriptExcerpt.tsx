@@ -7,16 +7,11 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** An estimate, which only decides whether a transcript is long enough to be collapsed. */
-const CHARACTERS_PER_LINE = 50;
-
-interface TranscriptExcerptProps {
-  transcript: string;
-  lineCount?: number;
-}
+/** About two lines. A shorter transcript is always shown in full. */
+const MIN_COLLAPSED_LENGTH = 100;
 
 /** The start of a transcript, which expands on a tap. */
-export function TranscriptExcerpt({ transcript, lineCount = 2 }: TranscriptExcerptProps): ReactNode {
+export function TranscriptExcerpt({ transcript }: { transcript: string }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!transcript) {
@@ -26,12 +21,12 @@ export function TranscriptExcerpt({ transcript, lineCount = 2 }: TranscriptExcer
       </Text>
     );
   }
-  if (transcript.length < lineCount * CHARACTERS_PER_LINE) {
+  if (transcript.length < MIN_COLLAPSED_LENGTH) {
     return <Text variant="excerpt">{transcript}</Text>;
   }
   return (
     <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.row}>
-      <Text variant="excerpt" numberOfLines={isExpanded ? undefined : lineCount} style={styles.text}>
+      <Text variant="excerpt" numberOfLines={isExpanded ? undefined : 2} style={styles.text}>
         {transcript}
       </Text>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />

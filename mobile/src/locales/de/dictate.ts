@@ -1,5 +1,6 @@
 export const dictate = {
   title: 'Diktieren',
+  savedTitle: 'Sprachnotiz',
   staysOnPhone: 'Bleibt auf diesem Handy',
   timeLimit: 'von {{duration}}',
   timeLeft: 'noch {{duration}}',
@@ -34,6 +35,8 @@ export const dictate = {
   transcriptTooLong:
     'Das ist zu lang für eine Beschreibung. Alles wird eingefügt, damit du selbst kürzen kannst. Die Notiz behält den ganzen Text.',
   attachRecording: 'Auch die Aufnahme anhängen',
+  audioOnlyUploadNotice:
+    'In einer Meldung wird die Aufnahme so verschlüsselt, dass nur dieses Handy sie abspielen kann.',
   reportIsFull: 'Diese Meldung hat schon 3 Sprachnotizen.',
   insertTranscript: 'In Beschreibung einfügen',
   startReport: 'Meldung damit beginnen',

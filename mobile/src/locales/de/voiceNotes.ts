@@ -47,6 +47,6 @@ export const voiceNotes = {
   chooseNote: 'Sprachnotiz auswählen',
   chooseReport: 'Meldung auswählen',
   remove: 'Sprachnotiz entfernen: {{time}}',
-  unreadableTitle: 'Sprachnotiz ({{duration}}) auf diesem Gerät nicht lesbar',
-  unreadableMessage: 'Den Schlüssel hatte nur das Handy, das sie angehängt hat.',
+  unreadableTitle: 'Aufnahme auf diesem Gerät nicht lesbar',
+  unreadableMessage: 'Länge {{duration}}. Den Schlüssel hatte nur das Handy, das sie angehängt hat.',
 };

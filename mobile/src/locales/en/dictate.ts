@@ -1,5 +1,6 @@
 export const dictate = {
   title: 'Dictate',
+  savedTitle: 'Voice note',
   staysOnPhone: 'Stays on this phone',
   timeLimit: 'of {{duration}}',
   timeLeft: '{{duration}} left',
@@ -12,7 +13,7 @@ export const dictate = {
   unavailableReasons: {
     unsupported:
       'This phone cannot transcribe your language by itself, and we never send your voice to a speech service.',
-    model_missing: 'Transcripts are made on this phone, and its speech model for your language is not installed yet.',
+    model_missing: 'A transcript needs the speech model for your language, which this phone has not installed.',
     recognizer_failed: 'Speech recognition did not start. Check that dictation is turned on in your phone’s settings.',
   },
   noWordsRecognized: 'No words were recognised. Play the recording to check it.',
@@ -24,11 +25,12 @@ export const dictate = {
   notPersisted: 'This note could not be saved. Use it now, then free up some space on your phone.',
   stopReasons: {
     interruption: 'The recording was interrupted. Everything up to then is saved.',
-    time_limit: 'The recording stopped at the 10-minute limit. All of it is saved.',
+    time_limit: 'A recording ends after 10 minutes. All of it is saved.',
   },
   transcriptTooLong:
     'This is longer than a description can be. All of it is inserted for you to shorten, and the note keeps the full text.',
   attachRecording: 'Attach the recording too',
+  audioOnlyUploadNotice: 'In a report, the recording is encrypted so that only this phone can play it.',
   reportIsFull: 'This report already has 3 voice notes.',
   insertTranscript: 'Insert into description',
   startReport: 'Start a report with it',

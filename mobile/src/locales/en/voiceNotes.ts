@@ -44,6 +44,6 @@ export const voiceNotes = {
   chooseNote: 'Choose a voice note',
   chooseReport: 'Choose a report',
   remove: 'Remove voice note from {{time}}',
-  unreadableTitle: 'Voice note ({{duration}}) unreadable on this device',
-  unreadableMessage: 'Only the phone that attached it had the key.',
+  unreadableTitle: 'Recording unreadable on this device',
+  unreadableMessage: '{{duration}} long. Only the phone that attached it had the key.',
 };

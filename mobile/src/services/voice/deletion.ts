@@ -3,7 +3,7 @@ import { getNoteDirectoryName } from '../../stores/voiceNotes';
 import type { VoiceAttachment } from '../../types/api';
 import { deleteVoiceAttachment } from '../../types/api/sdk.gen';
 import type { AccountData } from '../account';
-import { ignoreNotFound } from '../uploads/failures';
+import { ignoreNotFound } from '../apiError';
 
 /** Also marks the key's local note as no longer attached to `reportId`. */
 async function deleteKey({ storage, voiceNotes }: AccountData, reportId: string, keyRef: string): Promise<void> {

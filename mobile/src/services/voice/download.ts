@@ -5,7 +5,7 @@ import type { FilePath } from '../../adapters/storage';
 import type { VoiceAttachment } from '../../types/api';
 import type { AccountData } from '../account';
 
-const MIME_TYPES: Record<AudioFormat, string> = { wav: 'audio/wav', m4a: 'audio/mp4', mp3: 'audio/mpeg' };
+export const MIME_TYPES: Record<AudioFormat, string> = { wav: 'audio/wav', m4a: 'audio/mp4', mp3: 'audio/mpeg' };
 
 export interface DecryptedRecording {
   /** A temporary file, which the caller deletes. */

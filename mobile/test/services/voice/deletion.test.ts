@@ -1,17 +1,15 @@
-import { createFakeAdapters } from '@sightline/fakes';
-
 import { deleteReportVoiceKeys, deleteVoiceNote, removeVoiceAttachment } from '../../../src/services/voice/deletion';
 import { downloadVoiceRecording } from '../../../src/services/voice/download';
 import { uploadVoiceNote } from '../../../src/services/voice/upload';
 import { apiMock } from '../../support/apiMock';
-import { listVoiceKeyNames, loadSignedInAccount, mockVoiceApi, storeVoiceNote } from '../../support/voiceNotes';
+import { createSignedInServices } from '../../support/signedInServices';
+import { listVoiceKeyNames, mockVoiceApi, storeVoiceNote } from '../../support/voiceNotes';
 
 let adapters, account, records;
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  adapters = createFakeAdapters();
-  account = await loadSignedInAccount(adapters);
+  ({ adapters, account } = await createSignedInServices());
   records = mockVoiceApi(adapters);
   await storeVoiceNote(account);
   await uploadVoiceNote(account, { noteId: 'note-1', reportId: 'report-1' });

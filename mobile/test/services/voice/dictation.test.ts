@@ -1,15 +1,13 @@
-import { createFakeAdapters } from '@sightline/fakes';
-
 import { createDictation } from '../../../src/services/voice/dictation';
-import { loadSignedInAccount } from '../../support/voiceNotes';
+import { createSignedInServices } from '../../support/signedInServices';
+import { reloadAccount } from '../../support/voiceNotes';
 
-let adapters, recognizer, account, dictation, onSave;
+let adapters, session, recognizer, account, dictation, onSave;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00+01:00') });
-  adapters = createFakeAdapters();
+  ({ adapters, account, session } = await createSignedInServices());
   recognizer = adapters.speechRecognizer;
-  account = await loadSignedInAccount(adapters);
   onSave = jest.fn();
   dictation = createDictation(account, onSave);
 });
@@ -106,7 +104,7 @@ describe('saving', () => {
   test('the transcript survives a termination during the recording', async () => {
     await dictateForSeconds(6);
 
-    account = await loadSignedInAccount(adapters);
+    account = await reloadAccount(session);
 
     expect(listNotes()).toMatchObject([{ transcript: 'A white van' }]);
   });

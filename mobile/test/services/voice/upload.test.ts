@@ -1,28 +1,26 @@
 import { Buffer } from 'node:buffer';
 
-import { createFakeAdapters } from '@sightline/fakes';
-
 import { deleteVoiceNote } from '../../../src/services/voice/deletion';
 import { downloadVoiceRecording } from '../../../src/services/voice/download';
 import { uploadVoiceNote } from '../../../src/services/voice/upload';
 import { client } from '../../../src/types/api/client.gen';
 import { apiMock } from '../../support/apiMock';
+import { createSignedInServices } from '../../support/signedInServices';
 import {
   listCacheFiles,
   listVoiceKeyNames,
-  loadSignedInAccount,
+  reloadAccount,
   mockVoiceApi,
   storeVoiceNote,
 } from '../../support/voiceNotes';
 
 const UPLOAD = { noteId: 'note-1', reportId: 'report-1' };
 
-let adapters, account, note, records;
+let adapters, session, account, note, records;
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  adapters = createFakeAdapters();
-  account = await loadSignedInAccount(adapters);
+  ({ adapters, account, session } = await createSignedInServices());
   note = await storeVoiceNote(account);
   records = mockVoiceApi(adapters);
 });
@@ -132,7 +130,7 @@ describe('a second attempt after a restart', () => {
     });
     await expect(uploadVoiceNote(account, UPLOAD)).rejects.toThrow();
     spy.mockRestore();
-    account = await loadSignedInAccount(adapters);
+    account = await reloadAccount(session);
   }
 
   const failures = Object.keys(getMethodByStep).flatMap((step) => [
