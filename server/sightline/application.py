@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from sightline.cache_control import NoStoreMiddleware
 from sightline.cleanup import run_cleanup_periodically
 from sightline.clock import Clock, get_system_time
 from sightline.database import create_engine
@@ -20,8 +21,8 @@ from sightline.error_responses import (
 )
 from sightline.mail import Mailer
 from sightline.media.store import MediaStore
-from sightline.notifications.listener import forward_database_events
-from sightline.notifications.sockets import SocketServer
+from sightline.realtime.listener import forward_database_events
+from sightline.realtime.sockets import SocketServer
 from sightline.request_logging import RequestLoggingMiddleware, configure_logging
 from sightline.resources import Resources
 from sightline.routers import ROUTERS
@@ -58,6 +59,9 @@ def create_api() -> FastAPI:
         responses=DOCUMENTED_ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
         redirect_slashes=False,
+        # Both pages would load scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
     )
     for router in ROUTERS:
         app.include_router(router)
@@ -65,6 +69,7 @@ def create_api() -> FastAPI:
     # The middleware added last runs first.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_SIZE)
     app.add_middleware(PayloadTooLargeMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     return app
 

@@ -4,7 +4,8 @@ from functools import partial
 
 import asyncpg
 from sqlalchemy import event
-from sqlalchemy.engine import ExceptionContext
+from sqlalchemy.engine import AdaptedConnection, ExceptionContext
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -41,14 +42,21 @@ def create_engine(database_url: str) -> AsyncEngine:
         async_creator=partial(open_connection, database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_pre_ping=True,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
     event.listen(engine.sync_engine, "handle_error", _translate_disconnect)
     return engine
 
 
+def _reject_closed_connection(
+    connection: AdaptedConnection, _entry: object, _proxy: object
+) -> None:
+    """Make the pool reconnect. `pool_pre_ping` would cost three round trips per request."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def _translate_disconnect(context: ExceptionContext) -> None:
-    # After a failed pre-ping, the pool reconnects by itself.
-    if context.is_disconnect and not context.is_pre_ping:
+    if context.is_disconnect:
         raise DatabaseUnavailableError(repr(context.original_exception))

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 
 from sqlalchemy import Executable, Row
@@ -18,3 +18,9 @@ async def fetch_row(
     if row is None:
         raise ApiError(ErrorCode.NOT_FOUND)
     return row
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Equivalent to calling `Row._asdict` on each row, and several times faster."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]

@@ -18,6 +18,12 @@ from sightline.database import DatabaseUnavailableError, open_connection
 DEFAULT_DATABASE_URL = "postgresql:///sightline"
 SERVER_DIRECTORY = Path(sightline.__file__).parent.parent
 
+# DROP DATABASE (FORCE) would need a superuser whenever autovacuum is connected.
+TERMINATE_OWN_CONNECTIONS = """
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = '{name}' AND usename = current_user
+"""
+
 
 def get_database_url() -> str:
     return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
@@ -45,7 +51,8 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(database_url)
         yield database_url
     finally:
-        asyncio.run(_execute_on_server(database_url, "DROP DATABASE IF EXISTS {name} (FORCE)"))
+        asyncio.run(_execute_on_server(database_url, TERMINATE_OWN_CONNECTIONS))
+        asyncio.run(_execute_on_server(database_url, "DROP DATABASE IF EXISTS {name}"))
 
 
 def remove_credentials(database_url: str) -> str:

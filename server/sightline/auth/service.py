@@ -2,7 +2,9 @@
 
 import hmac
 import secrets
+from contextlib import suppress
 from datetime import datetime, timedelta
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -25,10 +27,6 @@ MAX_FAILED_ATTEMPTS = 5
 PSEUDONYM_NOUNS = ("Cyclist", "Walker", "Rider", "Runner", "Commuter", "Traveller")
 
 
-def hash_email(email: str, settings: Settings) -> bytes:
-    return compute_keyed_hash(email, secret=settings.data_encryption_key, purpose="email")
-
-
 async def send_sign_in_code(
     database: Database,
     mailer: Mailer,
@@ -40,13 +38,12 @@ async def send_sign_in_code(
     now: datetime,
 ) -> None:
     """Send a code. If sending fails, the previous code stays valid and `email` is not counted."""
-    email_hash = hash_email(email, settings)
-    ip_hash = compute_keyed_hash(client_ip, secret=settings.data_encryption_key, purpose="ip")
+    email_hash = _hash_email(email, settings)
     async with database.begin() as session:
         await consume_sign_in_code_limits(
             session,
             email_hash=email_hash,
-            ip_hash=ip_hash,
+            ip_hash=_hash_client_ip(client_ip, settings),
             codes_per_ip_per_hour=settings.sign_in_codes_per_ip_per_hour,
             now=now,
         )
@@ -78,29 +75,17 @@ async def send_sign_in_code(
 async def verify_sign_in_code(
     database: Database, settings: Settings, *, email: str, code: str, now: datetime
 ) -> SignInResult:
-    email_hash = hash_email(email, settings)
+    email_hash = _hash_email(email, settings)
     code_hash = _hash_code("".join(code.split()), email, settings)
     async with database.begin() as session:
         if await _consume_code(session, email_hash=email_hash, code_hash=code_hash, now=now):
-            user = await get_or_create_user(session, email_hash=email_hash, now=now)
+            user = await _get_or_create_user(session, email_hash=email_hash, now=now)
             if user.banned_at is not None:
                 raise ApiError(ErrorCode.ACCOUNT_BANNED)
             token = issue_token(session, user_id=user.id, secret=settings.jwt_secret, now=now)
             return SignInResult(token=token, user=User.model_validate(user))
     # Raised after the commit, so that the failed attempt stays counted.
     raise ApiError(ErrorCode.INVALID_CODE)
-
-
-async def get_or_create_user(
-    session: AsyncSession, *, email_hash: bytes, now: datetime
-) -> UserRecord:
-    user = await session.scalar(select(UserRecord).where(UserRecord.email_hash == email_hash))
-    if user is None:
-        pseudonym = f"{secrets.choice(PSEUDONYM_NOUNS)}-{secrets.choice(range(1000, 10_000))}"
-        user = UserRecord(email_hash=email_hash, pseudonym=pseudonym, created_at=now)
-        session.add(user)
-        await session.flush()
-    return user
 
 
 async def revoke_session(session: AsyncSession, *, user_session: UserSession) -> None:
@@ -114,6 +99,18 @@ async def revoke_other_sessions(session: AsyncSession, *, user_session: UserSess
             UserSessionRecord.id != user_session.id,
         )
     )
+
+
+def _hash_email(email: str, settings: Settings) -> bytes:
+    return compute_keyed_hash(email, secret=settings.data_encryption_key, purpose="email")
+
+
+def _hash_client_ip(client_ip: str, settings: Settings) -> bytes:
+    """Hash an IPv6 address by its /64 network, all of which belongs to one subscriber."""
+    with suppress(AddressValueError):
+        address = IPv6Address(client_ip)
+        client_ip = str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
+    return compute_keyed_hash(client_ip, secret=settings.data_encryption_key, purpose="ip")
 
 
 def _hash_code(code: str, email: str, settings: Settings) -> bytes:
@@ -134,3 +131,15 @@ async def _consume_code(
         return False
     await session.delete(record)
     return True
+
+
+async def _get_or_create_user(
+    session: AsyncSession, *, email_hash: bytes, now: datetime
+) -> UserRecord:
+    user = await session.scalar(select(UserRecord).where(UserRecord.email_hash == email_hash))
+    if user is None:
+        pseudonym = f"{secrets.choice(PSEUDONYM_NOUNS)}-{secrets.choice(range(1000, 10_000))}"
+        user = UserRecord(email_hash=email_hash, pseudonym=pseudonym, created_at=now)
+        session.add(user)
+        await session.flush()
+    return user

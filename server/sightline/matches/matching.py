@@ -63,11 +63,11 @@ async def create_matches(
     *,
     now: datetime,
     notified_report_ids: Set[UUID] = frozenset(),
-) -> None:
-    """Store every match of `report`, and notify both owners of each pair that is new."""
+) -> int:
+    """Store the matches of `report`, notify both owners of each new one, and return the count."""
     results = await _find_matches(session, report)
     if not results:
-        return
+        return 0
 
     rows = []
     notifications = []
@@ -91,6 +91,7 @@ async def create_matches(
             ]
     await session.execute(UPSERT_MATCH, rows)
     await send_notifications(session, notifications, now=now)
+    return len(results)
 
 
 async def recompute_matches(

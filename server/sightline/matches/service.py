@@ -11,7 +11,7 @@ from sightline.matches.schemas import DistanceBand, Match, MatchPage
 from sightline.models import ContactRequestRecord, ReportRecord
 from sightline.ownership import require_own_report
 from sightline.pagination import PageRequest, fetch_page, paginate
-from sightline.rows import fetch_row
+from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import (
     IS_MATCH_VISIBLE,
     MATCH_SIDES,
@@ -59,7 +59,10 @@ async def list_report_matches(
     rows, next_cursor = await fetch_page(
         session, SELECT_MATCH_PAGE, page, {"viewer_id": user_id, "report_id": report_id, "now": now}
     )
-    return MatchPage(items=[Match.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return MatchPage(
+        items=[Match.model_validate(values) for values in convert_to_dicts(rows)],
+        next_cursor=next_cursor,
+    )
 
 
 async def get_match(
@@ -68,4 +71,4 @@ async def get_match(
     row = await fetch_row(
         session, SELECT_MATCH, {"viewer_id": user_id, "match_id": match_id, "now": now}
     )
-    return Match.model_validate(row)
+    return Match.model_validate(row._asdict())

@@ -13,7 +13,7 @@ from sightline.models import (
 )
 from sightline.notifications.schemas import Notification, NotificationPage
 from sightline.pagination import PageRequest, fetch_page, paginate
-from sightline.rows import fetch_row
+from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import NOW, VIEWER_ID
 
 REF_ID = func.coalesce(
@@ -61,7 +61,7 @@ async def list_notifications(
     rows, next_cursor = await fetch_page(session, SELECT_NOTIFICATION_PAGE, page, parameters)
     count_result = await session.execute(COUNT_UNREAD, parameters)
     return NotificationPage(
-        items=[Notification.model_validate(row) for row in rows],
+        items=[Notification.model_validate(values) for values in convert_to_dicts(rows)],
         next_cursor=next_cursor,
         unread_count=count_result.scalar_one(),
     )

@@ -18,6 +18,8 @@ ColumnValues = dict[str, Any]
 
 CRITERIA_COLUMNS = {"occurred_at", "lat", "lng", "plate_hash", "vehicle_type"}
 CONTENT_COLUMNS = CRITERIA_COLUMNS | {"utc_offset_minutes", "vehicle_colour", "description"}
+# Masking a shorter text costs less than a thread switch; a longer one would stall the event loop.
+MAX_INLINE_MASKING_LENGTH = 500
 
 
 async def build_new_columns(body: ReportCreate, *, pepper: str, now: datetime) -> ColumnValues:
@@ -28,8 +30,11 @@ async def build_new_columns(body: ReportCreate, *, pepper: str, now: datetime) -
         **_derive_position_columns(Position(body.lat, body.lng)),
         "masked_description": await _mask_text(body.description, values["plate_hash"], pepper),
         "appeal_expires_at": now + rules.APPEAL_DURATION if body.seek_witnesses else None,
+        "plate_version": 0,
+        "hidden_at": None,
         "created_at": now,
         "updated_at": now,
+        "content_edited_at": None,
     }
 
 
@@ -90,7 +95,5 @@ def _derive_position_columns(position: Position) -> ColumnValues:
 
 
 async def _mask_text(text: str, plate_hash: bytes | None, pepper: str) -> str:
-    # A long description takes tens of milliseconds, too long for the event loop.
-    return await to_thread.run_sync(
-        partial(mask_description, text, plate_hash=plate_hash, pepper=pepper)
-    )
+    mask = partial(mask_description, text, plate_hash=plate_hash, pepper=pepper)
+    return mask() if len(text) <= MAX_INLINE_MASKING_LENGTH else await to_thread.run_sync(mask)

@@ -10,9 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sightline.media.queries import list_report_photos, list_report_voice_attachments
 from sightline.models import OfferRecord, ReportRecord, VerificationLinkRecord
 from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.reports.columns import ColumnValues
 from sightline.reports.rules import EDIT_WINDOW, convert_to_local_time
 from sightline.reports.schemas import AppealStatus, Report, ReportPage, SharedView
-from sightline.rows import AnyRow, fetch_row
+from sightline.rows import AnyRow, convert_to_dicts, fetch_row
 from sightline.visibility import IS_MATCH_VISIBLE, IS_OFFER_VISIBLE_TO_REPORTER, VIEWER_ID
 
 MATCH_COUNT = select(func.count()).where(IS_MATCH_VISIBLE).correlate(ReportRecord)
@@ -31,11 +32,11 @@ SELECT_OWN_REPORTS = select(
     ReportRecord.description,
     ReportRecord.vehicle_type,
     ReportRecord.vehicle_colour,
-    ReportRecord.plate_hash.is_not(None).label("has_plate"),
+    ReportRecord.plate_hash,
     ReportRecord.plate_version,
     ReportRecord.share_description_with_matches,
     ReportRecord.seek_witnesses,
-    ReportRecord.appeal_expires_at.label("appeal_closes_at"),
+    ReportRecord.appeal_expires_at,
     MATCH_COUNT.label("match_count"),
     OFFER_COUNT.label("offer_count"),
     HAS_VERIFICATION_LINK.label("has_verification_link"),
@@ -45,8 +46,12 @@ SELECT_OWN_REPORTS = select(
 ).where(ReportRecord.owner_id == VIEWER_ID)
 
 SELECT_OWN_REPORT = SELECT_OWN_REPORTS.where(ReportRecord.id == bindparam("report_id"))
-SELECT_OWN_REPORT_PAGE = paginate(SELECT_OWN_REPORTS, ReportRecord.occurred_at, ReportRecord.id)
-COUNT_OWN_REPORTS = select(func.count()).where(ReportRecord.owner_id == VIEWER_ID)
+COUNT_OWN_REPORTS = select(func.count()).where(ReportRecord.owner_id == VIEWER_ID).correlate(None)
+SELECT_OWN_REPORT_PAGE = paginate(
+    SELECT_OWN_REPORTS.add_columns(COUNT_OWN_REPORTS.label("total_count")),
+    ReportRecord.occurred_at,
+    ReportRecord.id,
+)
 
 SELECT_SHARED_VIEW = SELECT_OWN_REPORT.with_only_columns(
     ReportRecord.masked_description.label("description"),
@@ -73,11 +78,13 @@ async def list_own_reports(
 ) -> ReportPage:
     parameters = {"viewer_id": owner_id}
     rows, next_cursor = await fetch_page(session, SELECT_OWN_REPORT_PAGE, page, parameters)
-    count_result = await session.execute(COUNT_OWN_REPORTS, parameters)
+    total_count = (
+        rows[0].total_count if rows else await session.scalar(COUNT_OWN_REPORTS, parameters)
+    )
     return ReportPage(
         items=await _build_reports(session, rows, now=now),
         next_cursor=next_cursor,
-        total_count=count_result.scalar_one(),
+        total_count=total_count,
     )
 
 
@@ -85,33 +92,48 @@ async def get_shared_view(session: AsyncSession, *, owner_id: UUID, report_id: U
     row = await fetch_row(
         session, SELECT_SHARED_VIEW, {"viewer_id": owner_id, "report_id": report_id}
     )
-    return SharedView.model_validate(row)
+    return SharedView.model_validate(row._asdict())
+
+
+def build_new_report(values: ColumnValues, *, match_count: int, now: datetime) -> Report:
+    """Return the report that was just inserted with `values`, without reading it back."""
+    related_values = {
+        "match_count": match_count,
+        "offer_count": 0,
+        "has_verification_link": False,
+        "photos": [],
+        "voice_attachments": [],
+    }
+    return _build_report(values | related_values, now=now)
 
 
 async def _build_reports(
     session: AsyncSession, rows: Sequence[AnyRow], *, now: datetime
 ) -> list[Report]:
-    report_ids = [row.id for row in rows]
+    reports = convert_to_dicts(rows)
+    report_ids = [values["id"] for values in reports]
     photos = await list_report_photos(session, report_ids=report_ids)
     voice_attachments = await list_report_voice_attachments(session, report_ids=report_ids)
-    return [
-        Report.model_validate(
-            {
-                **row._asdict(),
-                "status": "active",
-                "occurred_at": convert_to_local_time(row.occurred_at, row.utc_offset_minutes),
-                "appeal_status": _get_appeal_status(row, now=now),
-                "editable_until": row.created_at + EDIT_WINDOW,
-                "photos": photos.get(row.id, []),
-                "voice_attachments": voice_attachments.get(row.id, []),
-            }
-        )
-        for row in rows
-    ]
+    for values in reports:
+        values["photos"] = photos[values["id"]]
+        values["voice_attachments"] = voice_attachments[values["id"]]
+    return [_build_report(values, now=now) for values in reports]
 
 
-def _get_appeal_status(row: AnyRow, *, now: datetime) -> AppealStatus:
-    if row.appeal_closes_at is None:
+def _build_report(values: ColumnValues, *, now: datetime) -> Report:
+    derived_values = {
+        "status": "active",
+        "occurred_at": convert_to_local_time(values["occurred_at"], values["utc_offset_minutes"]),
+        "has_plate": values["plate_hash"] is not None,
+        "appeal_status": _get_appeal_status(values, now=now),
+        "appeal_closes_at": values["appeal_expires_at"],
+        "editable_until": values["created_at"] + EDIT_WINDOW,
+    }
+    return Report.model_validate(values | derived_values)
+
+
+def _get_appeal_status(values: ColumnValues, *, now: datetime) -> AppealStatus:
+    if values["appeal_expires_at"] is None:
         return AppealStatus.NONE
-    is_open = row.seek_witnesses and now < row.appeal_closes_at
+    is_open = values["seek_witnesses"] and now < values["appeal_expires_at"]
     return AppealStatus.OPEN if is_open else AppealStatus.CLOSED

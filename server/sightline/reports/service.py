@@ -1,8 +1,6 @@
 """Creates, edits and deletes reports."""
 
-from collections.abc import Mapping
 from datetime import datetime
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, delete, select, update
@@ -23,7 +21,7 @@ from sightline.reports.columns import (
     build_changed_columns,
     build_new_columns,
 )
-from sightline.reports.queries import get_own_report
+from sightline.reports.queries import build_new_report, get_own_report
 from sightline.reports.rules import EDIT_WINDOW, convert_to_local_time, generate_case_number
 from sightline.reports.schemas import Report, ReportCreate, ReportUpdate
 from sightline.rows import fetch_row
@@ -59,9 +57,9 @@ async def create_report(
 
     report = _build_matchable_report(values)
     await lock_matching(session, [report])
-    await _insert_with_case_number(session, values)
-    await create_matches(session, report, now=now)
-    return await get_own_report(session, owner_id=owner_id, report_id=report.id, now=now)
+    values["case_number"] = await _insert_with_case_number(session, values)
+    match_count = await create_matches(session, report, now=now)
+    return build_new_report(values, match_count=match_count, now=now)
 
 
 async def find_created_report(
@@ -132,18 +130,18 @@ async def _load_for_update(
     return row._asdict()
 
 
-async def _insert_with_case_number(session: AsyncSession, values: ColumnValues) -> None:
-    """Insert the row, drawing case numbers until one is unused."""
+async def _insert_with_case_number(session: AsyncSession, values: ColumnValues) -> str:
+    """Insert the row and return its case number, generating another after each collision."""
     filing_time = convert_to_local_time(values["created_at"], values["utc_offset_minutes"])
-    inserted_id = None
-    while inserted_id is None:
+    while True:
         case_number = generate_case_number(filing_time)
-        inserted_id = await session.scalar(INSERT_REPORT, {**values, "case_number": case_number})
+        if await session.scalar(INSERT_REPORT, {**values, "case_number": case_number}):
+            return case_number
 
 
 async def _update_columns(session: AsyncSession, report_id: UUID, values: ColumnValues) -> None:
     await session.execute(update(ReportRecord).where(ReportRecord.id == report_id).values(values))
 
 
-def _build_matchable_report(values: Mapping[str, Any]) -> MatchableReport:
-    return MatchableReport._make(values.get(name) for name in MatchableReport._fields)
+def _build_matchable_report(values: ColumnValues) -> MatchableReport:
+    return MatchableReport._make(values[name] for name in MatchableReport._fields)

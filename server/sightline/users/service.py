@@ -5,14 +5,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.models import RateLimitEventRecord, SignInCodeRecord, UserRecord
 from sightline.reports.service import delete_own_reports
+from sightline.rows import fetch_row
 from sightline.users.schemas import User, UserUpdate
 
 SELECT_USER = select(UserRecord.__table__).where(UserRecord.id == bindparam("user_id"))
 
 
 async def get_user(session: AsyncSession, *, user_id: UUID) -> User:
-    result = await session.execute(SELECT_USER, {"user_id": user_id})
-    return User.model_validate(result.one())
+    row = await fetch_row(session, SELECT_USER, {"user_id": user_id})
+    return User.model_validate(row._asdict())
 
 
 async def update_user(session: AsyncSession, *, user_id: UUID, body: UserUpdate) -> User:

@@ -140,12 +140,21 @@ async def test_address_receives_ten_codes_in_24_hours(
     assert len(mailer.messages) == expected_count
 
 
-@pytest.mark.parametrize(("second_ip", "expected_status"), [("192.0.2.1", 429), ("192.0.2.2", 204)])
-async def test_codes_are_limited_per_ip_address(
-    create_client, settings, monkeypatch, second_ip, expected_status
+@pytest.mark.parametrize(
+    ("first_ip", "second_ip", "expected_status"),
+    [
+        ("192.0.2.1", "192.0.2.1", 429),
+        ("192.0.2.1", "192.0.2.2", 204),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 204),
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 204),
+    ],
+)
+async def test_codes_are_limited_per_ipv4_address_and_ipv6_network(
+    create_client, settings, monkeypatch, first_ip, second_ip, expected_status
 ):
     monkeypatch.setattr(settings, "sign_in_codes_per_ip_per_hour", 1)
-    await create_client(client_ip="192.0.2.1").post("/auth/code", json={"email": "a@example.org"})
+    await create_client(client_ip=first_ip).post("/auth/code", json={"email": "a@example.org"})
 
     response = await create_client(client_ip=second_ip).post("/auth/code", json={"email": EMAIL})
 

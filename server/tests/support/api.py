@@ -37,6 +37,10 @@ async def list_items(client, path, **query):
     return page["items"]
 
 
+def build_idempotency_headers(idempotency_key):
+    return {"Idempotency-Key": idempotency_key} if idempotency_key else {}
+
+
 def build_report_body(*, position=ORIGIN, occurred_at=INCIDENT_TIME, **fields):
     """Return a valid body; `fields` are camelCase, as in the API."""
     return {
@@ -50,7 +54,7 @@ def build_report_body(*, position=ORIGIN, occurred_at=INCIDENT_TIME, **fields):
 
 
 async def post_report(client, *, idempotency_key=None, **fields):
-    headers = {"Idempotency-Key": idempotency_key} if idempotency_key else {}
+    headers = build_idempotency_headers(idempotency_key)
     return await client.post("/reports", json=build_report_body(**fields), headers=headers)
 
 

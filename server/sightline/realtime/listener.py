@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sightline.database import open_connection
 from sightline.notifications.delivery import EVENT_CHANNEL
-from sightline.notifications.sockets import SocketServer
+from sightline.realtime.sockets import SocketServer
 
 # Triggers publish the id of each deleted session, and of each session of a banned user.
 REVOCATION_CHANNEL = "revoked_sessions"
