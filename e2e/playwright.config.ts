@@ -13,10 +13,13 @@ import {
 } from './support/environment';
 import type { TestOptions } from './support/fixtures';
 
+/** The filter ignores SIGTERM, so that the pipe stays open until the server has shut down. */
+const OMIT_INFO_LOGS = `2>&1 | (trap '' TERM; grep --line-buffered -v -e INFO -e '^E-mail to') >&2`;
+
 const apiServer = {
   name: 'API',
   cwd: path.join(rootDirectory, 'dev/server'),
-  command: `../../server/.venv/bin/python -m sightline_dev --temporary-database --port ${apiUrl.port} --data-directory "${serverDataDirectory}"`,
+  command: `poetry -P ../../server run python -m sightline_dev --temporary-database --port ${apiUrl.port} --data-directory "${serverDataDirectory}" ${OMIT_INFO_LOGS}`,
   url: `${apiUrl.origin}/health`,
   // The server drops its database on SIGTERM.
   gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },

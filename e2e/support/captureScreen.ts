@@ -49,7 +49,8 @@ async function waitForStableRender(page: Page): Promise<void> {
   let previousHtml = '';
   for (let pollCount = 0; pollCount < MAX_RENDER_POLL_COUNT; pollCount++) {
     const html = await page.evaluate(async () => {
-      await new Promise(requestAnimationFrame);
+      // An empty animation finishes on a real frame, whereas `page.clock` fakes `requestAnimationFrame`.
+      await document.body.animate(null, 1).finished;
       await document.fonts.ready;
       return document.body.innerHTML;
     });

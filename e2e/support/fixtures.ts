@@ -8,6 +8,7 @@ import type { TFunction } from 'i18next';
 import { createTestAccount, type TestAccount } from './accounts';
 import { configureDevice } from './device';
 import { emulateDisplay, REGULAR_DISPLAY } from './display';
+import { installEmulationFixes } from './emulationFixes';
 import { previewUrl } from './environment';
 import { emulateFontScale } from './fontScale';
 import { routeWebSockets } from './network';
@@ -70,6 +71,7 @@ async function preparePhone(page: Page, position: Position, fontScale: number): 
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
   await routeWebSockets(page);
+  await installEmulationFixes(page);
   await emulateDisplay(page, REGULAR_DISPLAY);
   if (fontScale !== 1) {
     await emulateFontScale(page, fontScale);
