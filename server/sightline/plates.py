@@ -22,6 +22,9 @@ IGNORED_CHARACTERS = (
 
 def fold_plate_characters(text: str) -> str:
     """Return `text` in upper case without accents, homoglyphs or separators; do not validate."""
+    # Masking folds every word of a description, and most words need only this step.
+    if text.isascii() and text.isalnum():
+        return text.upper()
     upper_case = unicodedata.normalize("NFKC", text).upper().translate(UMLAUT_TRANSLATION)
     decomposed = unicodedata.normalize("NFD", upper_case).translate(HOMOGLYPH_TRANSLATION)
     return "".join(character for character in decomposed if not _is_ignored(character))

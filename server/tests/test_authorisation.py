@@ -25,7 +25,7 @@ async def send_valid_request(client, route, resource_id):
         options = {"params": VOICE_QUERY, "content": CIPHERTEXT}
     else:
         options = {"json": {"statement": STATEMENT, "detail": REQUESTER_DETAIL, "transcript": ""}}
-    return await client.request(method, path.format(id=resource_id), **options)
+    return await client.request(method, path.replace("{id}", str(resource_id)), **options)
 
 
 @pytest.fixture

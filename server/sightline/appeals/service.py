@@ -9,7 +9,7 @@ from sightline.appeals.schemas import Appeal, AppealPage
 from sightline.geo import EARTH_RADIUS_M, Position, calculate_bounding_box
 from sightline.models import OfferRecord, ReportRecord, TargetType
 from sightline.pagination import PageRequest, fetch_page, paginate
-from sightline.rows import fetch_row
+from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import IS_APPEAL_OPEN, VIEWER_ID, is_blocked_by_viewer
 
 # No statement here reads the exact time or position: a filter or sort order on them would let
@@ -67,7 +67,7 @@ async def list_appeals(
         **calculate_bounding_box(centre, radius_m)._asdict(),
     }
     rows, next_cursor = await fetch_page(session, SELECT_NEARBY_APPEALS, page, parameters)
-    appeals = [Appeal.model_validate(row._asdict()) for row in rows]
+    appeals = [Appeal.model_validate(values) for values in convert_to_dicts(rows)]
     return AppealPage(items=appeals, next_cursor=next_cursor)
 
 

@@ -18,7 +18,7 @@ JPEG_QUALITY = 88
 
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
 
-# A decoded image takes up to 200 MB, so each worker decodes one at a time.
+# Decoding 50 megapixels takes several hundred MB, so each worker decodes one image at a time.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
 
 

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sightline.media.schemas import Photo, VoiceAttachment
 from sightline.models import PhotoRecord, VoiceAttachmentRecord
 from sightline.pagination import AnySelect
+from sightline.rows import convert_to_dicts
 from sightline.schemas import Schema
 
 SchemaT = TypeVar("SchemaT", bound=Schema)
@@ -66,6 +67,7 @@ async def _list_by_parent(
     session: AsyncSession, statement: AnySelect, schema: type[SchemaT], parent_ids: Sequence[UUID]
 ) -> dict[UUID, list[SchemaT]]:
     items: dict[UUID, list[SchemaT]] = {parent_id: [] for parent_id in parent_ids}
-    for row in await session.execute(statement, {"parent_ids": parent_ids}):
-        items[row.parent_id].append(schema.model_validate(row._asdict()))
+    result = await session.execute(statement, {"parent_ids": parent_ids})
+    for values in convert_to_dicts(result.all()):
+        items[values["parent_id"]].append(schema.model_validate(values))
     return items

@@ -13,7 +13,7 @@ from sightline.models import ContactRequestRecord, OfferRecord, ReportRecord, Ta
 from sightline.offers.schemas import OwnOffer, OwnOfferPage, ReceivedOffer, ReceivedOfferPage
 from sightline.ownership import require_own_report
 from sightline.pagination import PageRequest, fetch_page, paginate
-from sightline.rows import AnyRow, fetch_row
+from sightline.rows import AnyRow, convert_to_dicts, fetch_row
 from sightline.visibility import (
     IS_APPEAL_OPEN,
     IS_OFFER_VISIBLE_TO_REPORTER,
@@ -101,4 +101,7 @@ async def _build_offers(
     session: AsyncSession, schema: type[SchemaT], rows: Sequence[AnyRow]
 ) -> list[SchemaT]:
     photos = await list_offer_photos(session, offer_ids=[row.id for row in rows])
-    return [schema.model_validate({**row._asdict(), "photos": photos[row.id]}) for row in rows]
+    return [
+        schema.model_validate({**values, "photos": photos[values["id"]]})
+        for values in convert_to_dicts(rows)
+    ]

@@ -133,6 +133,10 @@ dd {
   border-top: 1px solid var(--divider);
 }
 
+.card dt {
+  flex: 1 1 5rem;
+}
+
 .card dt,
 .card p {
   color: var(--text-secondary);
