@@ -1,4 +1,4 @@
-"""Locks that last until the transaction ends. Take the user lock before any advisory lock."""
+"""Locks that last until the transaction ends. Their order is: account deletion, users, matching."""
 
 from collections.abc import Iterable
 from enum import IntEnum
@@ -15,6 +15,7 @@ class LockNamespace(IntEnum):
     MATCHING = 1
     SIGN_IN = 2
     CLEANUP = 3
+    ACCOUNT_DELETION = 4
 
 
 # FOR NO KEY UPDATE, so that other transactions can still insert rows that refer to the user.

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sightline.locks import LockNamespace, acquire_advisory_locks
 from sightline.models import RateLimitEventRecord, SignInCodeRecord, UserRecord
 from sightline.reports.service import delete_own_reports
 from sightline.rows import fetch_row
@@ -23,6 +24,8 @@ async def update_user(session: AsyncSession, *, user_id: UUID, body: UserUpdate)
 
 
 async def delete_user(session: AsyncSession, *, user_id: UUID) -> None:
+    # The cascades of two users who share offers or contact requests could deadlock.
+    await acquire_advisory_locks(session, namespace=LockNamespace.ACCOUNT_DELETION, keys=[0])
     # The cascade would delete the reports too, but without taking the matching locks.
     await delete_own_reports(session, owner_id=user_id)
     email_hash = await session.scalar(
