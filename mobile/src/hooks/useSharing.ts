@@ -10,9 +10,13 @@ interface Sharing {
   startSharing(shareFile: () => Promise<void>): void;
 }
 
+export function useIsSharing(): boolean {
+  return useIsMutating({ mutationKey }) > 0;
+}
+
 export function useSharing(onError: (error: Error) => void): Sharing {
   const queryClient = useQueryClient();
-  const pendingCount = useIsMutating({ mutationKey });
+  const isSharing = useIsSharing();
   const { isPending, mutate } = useMutation({
     mutationKey,
     mutationFn: (shareFile: () => Promise<void>) => shareFile(),
@@ -25,5 +29,5 @@ export function useSharing(onError: (error: Error) => void): Sharing {
     }
   }
 
-  return { isPending, isBlocked: pendingCount > 0 && !isPending, startSharing };
+  return { isPending, isBlocked: isSharing && !isPending, startSharing };
 }

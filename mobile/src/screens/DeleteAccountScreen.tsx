@@ -14,6 +14,7 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Section } from '../components/ui/Section';
 import { useAccountActions } from '../hooks/accountActions';
+import { useIsSharing } from '../hooks/useSharing';
 import { useToast } from '../hooks/useToast';
 
 const DELETED_ITEMS = [
@@ -26,6 +27,7 @@ export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const { deleteAccount } = useAccountActions();
+  const isExporting = useIsSharing();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen>
@@ -57,6 +59,7 @@ export function DeleteAccountScreen(): ReactNode {
           variant="danger"
           icon="trash-outline"
           label={t('settings.deletion.action')}
+          isDisabled={isExporting}
           onPress={() => setIsConfirming(true)}
         />
       </ScreenFooter>

@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t('settings.title')} />
-      <OfflineBanner />
+      {user && <OfflineBanner />}
       <ScrollContent onRefresh={userQuery.refetch}>
         {user ? (
           <>

@@ -1,8 +1,9 @@
 import { formatISO } from 'date-fns/formatISO';
 
 import type { AccountData } from './account';
+import { ApiError, hasErrorCode } from './apiError';
 import type { Session } from './session';
-import { deleteCurrentUser, signOut } from '../types/api/sdk.gen';
+import { deleteCurrentUser, getCurrentUser, signOut } from '../types/api/sdk.gen';
 
 /** Does not wait for the server: offline, the token cannot be revoked, but its only copy is deleted. */
 export async function signOutOfDevice(account: AccountData, session: Session): Promise<void> {
@@ -13,8 +14,27 @@ export async function signOutOfDevice(account: AccountData, session: Session): P
   }
 }
 
+function isTokenRefused(): Promise<boolean> {
+  return getCurrentUser().then(
+    () => false,
+    (error) => hasErrorCode(error, 'unauthenticated'),
+  );
+}
+
+/** If only the response was lost, the deletion has revoked the token, and repeating the request could never succeed. */
+async function deleteServerAccount(): Promise<void> {
+  try {
+    await deleteCurrentUser();
+  } catch (error) {
+    const isResponseMissing = error instanceof ApiError && error.status === null;
+    if (!isResponseMissing || !(await isTokenRefused())) {
+      throw error;
+    }
+  }
+}
+
 export async function deleteAccount(account: AccountData, session: Session): Promise<void> {
-  await deleteCurrentUser();
+  await deleteServerAccount();
   try {
     await session.endSession();
   } finally {

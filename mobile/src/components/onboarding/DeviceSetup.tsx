@@ -20,7 +20,7 @@ export function DeviceSetup({ onFinish }: { onFinish(): void }): ReactNode {
   return (
     <>
       <ScrollContent style={styles.content}>
-        <AppMark size={64} />
+        <AppMark size={56} />
         <PageIntro title={t('onboarding.setupTitle')} message={t('onboarding.setupMessage')} />
         <RowGroup>
           <PermissionRow name="location" />
@@ -59,5 +59,5 @@ export function DeviceSetup({ onFinish }: { onFinish(): void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, paddingTop: spacing.xxl },
+  content: { justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.lg },
 });

@@ -57,6 +57,7 @@ export function IntroPager({ onFinish }: { onFinish(): void }): ReactNode {
           tabIndex={0}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={16}
+          style={styles.pager}
           onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
         >
           {PAGES.map(({ name, PageArtwork }, index) => (
@@ -89,6 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
   dots: { flexDirection: 'row', gap: spacing.xs + 2 },
   dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.outline },
   currentDot: { width: 24, backgroundColor: colors.primary },
-  body: { flexGrow: 1 },
-  page: { justifyContent: 'center', gap: spacing.xl, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
+  body: { flexGrow: 1, justifyContent: 'center' },
+  pager: { flexGrow: 0 },
+  page: { gap: spacing.xl, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { Artwork } from './Artwork';
-import { CardShape, CyclistShape, VanShape } from './shapes';
+import { CardShape, CyclistShape, PlateShape, VanShape } from './shapes';
 import { fixedColors, vehicleColors } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
 
@@ -47,6 +47,7 @@ export function RecordArtwork(): ReactNode {
       </G>
 
       <VanShape transform="translate(160 218) scale(1.08)" />
+      <PlateShape transform="translate(160 172) scale(0.72)" />
       <Path
         d="M82 96V84q0-12 12-12h12M238 96V84q0-12-12-12h-12M82 208v12q0 12 12 12h12M238 208v12q0 12-12 12h-12"
         stroke={fixedColors.brandAccent}

@@ -80,7 +80,6 @@ export function VanShape({ transform }: ShapeProps): ReactNode {
       <Path d="M-44-60v18M44-60v18" stroke={vehicleColors.red} strokeWidth={7} />
       <Path d="M-8-115H8" stroke={vehicleColors.red} strokeWidth={3} />
       <Rect x={-53} y={-26} width={106} height={13} rx={5} fill={vehicleColors.grey} />
-      <PlateShape transform="translate(0 -43) scale(0.66)" />
     </G>
   );
 }

@@ -1,45 +1,22 @@
 import type { ReactNode } from 'react';
-import { Controller, useFormContext } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { ExportOptions, ExportSource } from '../../types/reportExport';
-import { normalisePlate } from '../../utils/plates';
-import { PlateInput } from '../reportForm/PlateInput';
+import type { ExportOptions } from '../../types/reportExport';
 import { Card } from '../ui/Card';
 import { Footnote } from '../ui/Footnote';
 import { FormTextField } from '../ui/FormTextField';
-import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 
 /** What police forms ask for and the report does not hold. */
-export function DetailFields({ source }: { source: ExportSource }): ReactNode {
+export function DetailFields(): ReactNode {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<ExportOptions>();
   return (
     <>
       <Section label={t('reportExport.incident.section')}>
         <Card>
-          {source.hasPlate && !source.plate && (
-            <>
-              <Notice icon="phone-portrait" tone="neutral" message={t('reportExport.incident.plateMissing')} />
-              <Controller
-                control={control}
-                name="plate"
-                rules={{
-                  validate: (plate) => !plate.trim() || normalisePlate(plate) !== null || t('errors.invalid_plate'),
-                }}
-                render={({ field, fieldState }) => (
-                  <PlateInput
-                    ref={field.ref}
-                    value={field.value}
-                    error={fieldState.error?.message}
-                    onChangeText={field.onChange}
-                  />
-                )}
-              />
-            </>
-          )}
           <FormTextField
             control={control}
             name="landmark"

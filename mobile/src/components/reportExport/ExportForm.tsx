@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailFields } from './DetailFields';
 import { DocumentSummary } from './DocumentSummary';
 import { FileSection } from './FileSection';
+import { MissingPlateCard } from './MissingPlateCard';
 import { SectionToggles } from './SectionToggles';
 import { SharePdfFooter } from './SharePdfFooter';
 import { VerificationLinkSection } from './VerificationLinkSection';
@@ -23,8 +24,9 @@ export function ExportForm({ source }: { source: ExportSource }): ReactNode {
           title={t('reportExport.policeTitle')}
           message={t('reportExport.policeMessage')}
         />
+        {source.hasPlate && !source.plate && <MissingPlateCard />}
         <SectionToggles source={source} />
-        <DetailFields source={source} />
+        <DetailFields />
         <FileSection source={source} />
         {source.report && <VerificationLinkSection report={source.report} />}
       </ScrollContent>

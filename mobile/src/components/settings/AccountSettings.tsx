@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountActions } from '../../hooks/accountActions';
 import { useDrafts } from '../../hooks/drafts';
 import { useMediaUploads } from '../../hooks/mediaUploads';
+import { useIsSharing } from '../../hooks/useSharing';
 import { useToast } from '../../hooks/useToast';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
@@ -18,6 +19,8 @@ export function AccountSettings(): ReactNode {
   const { signOut, signOutOtherDevices } = useAccountActions();
   const drafts = useDrafts();
   const mediaUploads = useMediaUploads();
+  // A download that ended after sign-out would leave the account's data in the cache.
+  const isExporting = useIsSharing();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'signOutOthers' | null>(null);
   const unsentReportCount = new Set([...drafts, ...mediaUploads].map(({ id, reportId }) => reportId ?? id)).size;
 
@@ -27,6 +30,7 @@ export function AccountSettings(): ReactNode {
         <ListRow
           icon="log-out"
           title={t('settings.signOut.action')}
+          isDisabled={isExporting}
           trailing={null}
           onPress={() => setOpenSheet('signOut')}
         />

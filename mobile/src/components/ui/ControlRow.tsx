@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListRow } from './ListRow';
 import { spacing } from '../../styles/layout';
 import type { IconName } from '../../types/iconName';
-import { ListRow } from './ListRow';
 
 interface ControlRowProps {
   icon: IconName;
@@ -32,6 +32,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 164 },
+  text: { flexGrow: 1, flexBasis: 156 },
   control: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -16,7 +16,7 @@ export const onboarding = {
   pagePosition: 'Seite {{number}} von {{total}}',
   next: 'Weiter',
   skip: 'Überspringen',
-  setupTitle: 'Bereit, wenn es zählt',
+  setupTitle: 'Kurz einrichten',
   setupMessage: 'Entscheide jetzt, damit dich am Straßenrand keine Abfrage aufhält. Alles ist freiwillig.',
   permissions: {
     location: {

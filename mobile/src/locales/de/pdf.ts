@@ -12,14 +12,13 @@ export const pdf = {
     title: 'Zeit und Ort',
     time: 'Datum und Ortszeit',
     coordinates: 'Koordinaten',
-    coordinatesValue: '{{lat}}, {{lng}} (Breite, Länge; WGS 84)',
+    coordinatesValue: '{{latitude}}, {{longitude}} (Breite, Länge; WGS 84)',
     landmark: 'Straße oder Ortsangabe',
   },
   vehicle: {
     title: 'Fahrzeug und fahrende Person',
     plate: 'Kennzeichen',
-    type: 'Fahrzeugart',
-    colour: 'Farbe',
+    description: 'Fahrzeug',
     driver: 'Personenbeschreibung',
   },
   descriptionTitle: 'Schilderung des Vorfalls',
@@ -62,13 +61,13 @@ export const pdf = {
     exported: 'Dokument erstellt',
   },
   verification: {
-    title: 'Überprüfung',
+    title: 'Erfassung und Überprüfung',
     explanation:
       'Scannen Sie den Code oder öffnen Sie die Adresse. Dort sehen Sie, wann die Meldung bei Sightline einging, ob sie geändert wurde, die Prüfsumme jedes Fotos und wie viele andere sich gemeldet haben. Ein Konto ist nicht nötig.',
   },
   declaration: {
     title: 'Erklärung',
-    text: 'Ich versichere, dass ich meine Angaben nach bestem Wissen wahrheitsgemäß gemacht habe. Mir ist bekannt, dass wissentlich falsche Angaben strafbar sein können.',
+    text: 'Ich versichere, dass ich meine Angaben zum Vorfall am {{time}} nach bestem Wissen wahrheitsgemäß gemacht habe. Mir ist bekannt, dass wissentlich falsche Angaben strafbar sein können.',
     placeAndDate: 'Ort und Datum',
     signature: 'Unterschrift',
   },

@@ -17,7 +17,7 @@ export const reportExport = {
       subtitle_one: '1 Meldung von jemand anderem',
       subtitle_other: '{{count}} Meldungen von anderen',
     },
-    contacts: { title: 'Kontaktdaten anderer', subtitle: 'Frag nach, bevor du sie weitergibst' },
+    contacts: { title: 'Kontaktdaten anderer', subtitle: 'Frag sie vorher' },
     verificationLink: { title: 'Prüflink', subtitle: 'Zeigt, wann du es erfasst hast' },
   },
   incident: {
@@ -26,7 +26,7 @@ export const reportExport = {
     landmark: 'Straße oder Ortsangabe',
     landmarkPlaceholder: 'Hauptstraße, an der Brücke',
     driver: 'Wer saß am Steuer?',
-    driverPlaceholder: 'Alter, Haare, Kleidung, Auffälliges',
+    driverPlaceholder: 'Alter, Haare, Kleidung',
     note: 'Alle Felder sind freiwillig. Leere erscheinen als Linie zum Ausfüllen von Hand.',
   },
   reporter: {
@@ -62,7 +62,7 @@ export const reportExport = {
     revoked: 'Link widerrufen',
   },
   sharePdf: 'PDF teilen',
-  offline: 'Du bist offline. Versuch es später oder schalte alles außer Transkripten aus.',
+  offline: 'Du bist offline. Versuch es später oder schalte die Punkte unter „Ins PDF aufnehmen“ aus.',
   discardTitle: 'Ohne PDF verlassen?',
   discardMessage: 'Deine Ergänzungen zum Vorfall gehen verloren. Deine eigenen Angaben bleiben.',
   discard: 'Verlassen',

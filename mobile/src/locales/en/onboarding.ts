@@ -10,13 +10,13 @@ export const onboarding = {
     },
     anonymity: {
       title: 'Stay anonymous',
-      message: 'Others never see who you are or exactly where you were. You get in touch only if you both agree.',
+      message: 'Others never see who you are or exactly where you were. Contact needs a yes from you both.',
     },
   },
   pagePosition: 'Page {{number}} of {{total}}',
   next: 'Next',
   skip: 'Skip',
-  setupTitle: 'Be ready when it matters',
+  setupTitle: 'Get set up',
   setupMessage: 'Decide now, so that no question holds you up at the roadside. All of this is optional.',
   permissions: {
     location: {

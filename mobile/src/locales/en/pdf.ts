@@ -12,14 +12,13 @@ export const pdf = {
     title: 'Time and place',
     time: 'Date and local time',
     coordinates: 'Coordinates',
-    coordinatesValue: '{{lat}}, {{lng}} (latitude, longitude; WGS 84)',
+    coordinatesValue: '{{latitude}}, {{longitude}} (latitude, longitude; WGS 84)',
     landmark: 'Street or landmark',
   },
   vehicle: {
     title: 'Vehicle and driver',
     plate: 'Licence plate',
-    type: 'Type',
-    colour: 'Colour',
+    description: 'Vehicle',
     driver: 'Description of the driver',
   },
   descriptionTitle: 'Account of the incident',
@@ -62,13 +61,13 @@ export const pdf = {
     exported: 'Document made',
   },
   verification: {
-    title: 'Verification',
+    title: 'Record and verification',
     explanation:
       'Scan the code or open the address to see when Sightline received this report, whether it was edited, each photo’s checksum and how many others came forward. No account is needed.',
   },
   declaration: {
     title: 'Declaration',
-    text: 'My account in this report is true to the best of my knowledge and belief. I understand that knowingly making a false statement may be an offence.',
+    text: 'My account of the incident on {{time}} is true to the best of my knowledge and belief. I understand that knowingly making a false statement may be an offence.',
     placeAndDate: 'Place and date',
     signature: 'Signature',
   },

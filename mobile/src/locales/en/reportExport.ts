@@ -17,7 +17,7 @@ export const reportExport = {
       subtitle_one: '1 report by someone else',
       subtitle_other: '{{count}} reports by others',
     },
-    contacts: { title: 'Contact details of others', subtitle: 'Ask them before you pass these on' },
+    contacts: { title: 'Contact details of others', subtitle: 'Ask them first' },
     verificationLink: { title: 'Verification link', subtitle: 'Shows when you recorded it' },
   },
   incident: {
@@ -26,7 +26,7 @@ export const reportExport = {
     landmark: 'Street or landmark',
     landmarkPlaceholder: 'High Street, by the bridge',
     driver: 'Description of the driver',
-    driverPlaceholder: 'Age, hair, clothes, anything that stood out',
+    driverPlaceholder: 'Age, hair, clothes',
     note: 'All fields are optional. An empty one prints as a line to fill in by hand.',
   },
   reporter: {
@@ -61,7 +61,7 @@ export const reportExport = {
     revoked: 'Link revoked',
   },
   sharePdf: 'Share PDF',
-  offline: "You're offline. Try again later, or switch off everything except transcripts.",
+  offline: "You're offline. Try again later, or switch off the items under “Include in the PDF”.",
   discardTitle: 'Leave without a PDF?',
   discardMessage: 'What you added about the incident will be lost. Your own details are kept.',
   discard: 'Leave',

@@ -12,11 +12,14 @@ export interface DocumentSection {
   title: string;
   /** Explains the content to the reader. */
   note?: string;
+  avoidsPageBreak?: boolean;
   content: HtmlContent;
 }
 
-export function renderSection({ title, note, content }: DocumentSection, index: number): SafeHtml {
-  return html`<section>
+export type Field = [label: string, value: HtmlContent];
+
+export function renderSection({ title, note, avoidsPageBreak, content }: DocumentSection, index: number): SafeHtml {
+  return html`<section class="${avoidsPageBreak && 'avoid-page-break'}">
     <h2><span class="number">${index + 1}</span> ${title}</h2>
     ${note && html`<p class="block lead note">${note}</p>`} ${content}
   </section>`;
@@ -35,7 +38,7 @@ export function renderFillableText(text: string, lineCount = 1): HtmlContent {
   return Array.from({ length: lineCount }, () => html`<div class="blank-line"></div>`);
 }
 
-export function renderFieldTable(fields: [label: string, value: HtmlContent][]): SafeHtml {
+export function renderFieldTable(fields: Field[]): SafeHtml {
   const rows = fields.map(
     ([label, value]) =>
       html`<tr>

@@ -15,7 +15,6 @@ import {
   buildRecordSection,
   buildReporterSection,
   buildVehicleSection,
-  buildVerificationSection,
 } from './reportSections';
 import { documentStyles, pageFooterStyles } from '../../../styles/documentStyles';
 import { markPaths } from '../../../styles/mark';
@@ -25,7 +24,7 @@ import { createTimeFormatter } from '../../../utils/timeFormatter';
 import { getUtcOffset, toIncidentTimestamp } from '../../../utils/timestamps';
 
 function buildSections(reportDocument: ReportDocument, context: DocumentContext): DocumentSection[] {
-  const { source, fields, exhibits, recordings, statements, matches, contacts, verificationUrl } = reportDocument;
+  const { source, fields, exhibits, recordings, statements, matches, contacts } = reportDocument;
   return [
     buildReporterSection(fields, context),
     buildIncidentSection(reportDocument, context),
@@ -37,12 +36,11 @@ function buildSections(reportDocument: ReportDocument, context: DocumentContext)
     matches && buildMatchSection(matches, context),
     contacts && buildContactSection(contacts, reportDocument, context),
     buildRecordSection(reportDocument, context),
-    verificationUrl ? buildVerificationSection(verificationUrl, context) : null,
-    buildDeclarationSection(context),
+    buildDeclarationSection(source.occurredAt, context),
   ].filter((section) => section !== null);
 }
 
-/** Android prints these margin boxes on every page; iOS does not support them. They set no page size or margin. */
+/** Chromium (Android) prints these margin boxes on every page, and WebKit (iOS) ignores them. */
 function renderPageFooter(caseNumber: string): SafeHtml {
   // prettier-ignore
   return html`<style>

@@ -3,12 +3,14 @@ import { renderSVG } from 'uqr';
 import {
   type DocumentContext,
   type DocumentSection,
+  type Field,
   renderFieldTable,
   renderFillableText,
   renderUserText,
 } from './elements';
 import type { ExportFields, ReportDocument } from '../../../types/reportExport';
 import { html, type HtmlContent, SafeHtml } from '../../../utils/html';
+import { describeVehicle } from '../../../utils/vehicles';
 
 /** The QR code standard demands a margin of four modules. */
 const QR_QUIET_ZONE = 4;
@@ -26,7 +28,7 @@ export function buildReporterSection(fields: ExportFields, { t }: DocumentContex
 
 export function buildIncidentSection({ source, fields }: ReportDocument, context: DocumentContext): DocumentSection {
   const { t, formatInstant } = context;
-  const coordinates = { lat: source.lat.toFixed(5), lng: source.lng.toFixed(5) };
+  const coordinates = { latitude: source.lat.toFixed(5), longitude: source.lng.toFixed(5) };
   return {
     title: t('pdf.incident.title'),
     content: renderFieldTable([
@@ -47,13 +49,11 @@ function renderPlate({ source, fields }: ReportDocument, { t }: DocumentContext)
 
 export function buildVehicleSection(reportDocument: ReportDocument, context: DocumentContext): DocumentSection {
   const { t } = context;
-  const { vehicleType, vehicleColour } = reportDocument.source;
   return {
     title: t('pdf.vehicle.title'),
     content: renderFieldTable([
       [t('pdf.vehicle.plate'), renderPlate(reportDocument, context)],
-      [t('pdf.vehicle.type'), t(`vehicles.names.${vehicleType}`)],
-      [t('pdf.vehicle.colour'), vehicleColour ? t(`vehicles.colours.${vehicleColour}`) : t('pdf.notRecorded')],
+      [t('pdf.vehicle.description'), describeVehicle(reportDocument.source, t)],
       [t('pdf.vehicle.driver'), renderFillableText(reportDocument.fields.driverDescription, 2)],
     ]),
   };
@@ -63,44 +63,48 @@ export function buildDescriptionSection(description: string, { t }: DocumentCont
   return { title: t('pdf.descriptionTitle'), content: html`<div class="block">${renderUserText(description)}</div>` };
 }
 
-export function buildRecordSection({ source, exportedAt }: ReportDocument, context: DocumentContext): DocumentSection {
-  const { t, formatInstant } = context;
+function renderHistory({ source, exportedAt }: ReportDocument, { t, formatInstant }: DocumentContext): SafeHtml {
   const { report, createdAt } = source;
-  const history: [string, string][] = report
-    ? [
-        [t('pdf.record.received'), formatInstant(createdAt)],
-        [
-          t('pdf.record.edited'),
-          report.contentEditedAt ? formatInstant(report.contentEditedAt) : t('pdf.record.never'),
-        ],
-      ]
-    : [[t('pdf.record.started'), formatInstant(createdAt)]];
-  return {
-    title: t('pdf.record.title'),
-    content: html`<div class="unbroken">
-      ${renderFieldTable([...history, [t('pdf.record.exported'), formatInstant(exportedAt)]])}
-    </div>`,
-  };
+  const exportField: Field = [t('pdf.record.exported'), formatInstant(exportedAt)];
+  if (!report) {
+    return renderFieldTable([[t('pdf.record.started'), formatInstant(createdAt)], exportField]);
+  }
+  return renderFieldTable([
+    [t('pdf.record.received'), formatInstant(createdAt)],
+    [t('pdf.record.edited'), report.contentEditedAt ? formatInstant(report.contentEditedAt) : t('pdf.record.never')],
+    exportField,
+  ]);
 }
 
-export function buildVerificationSection(url: string, { t }: DocumentContext): DocumentSection {
+export function buildRecordSection(reportDocument: ReportDocument, context: DocumentContext): DocumentSection {
+  const { t } = context;
+  const url = reportDocument.verificationUrl;
+  const history = renderHistory(reportDocument, context);
+  if (!url) {
+    return { title: t('pdf.record.title'), avoidsPageBreak: true, content: history };
+  }
+  const qrCode = new SafeHtml(renderSVG(url, { ecc: 'M', border: QR_QUIET_ZONE }));
   return {
     title: t('pdf.verification.title'),
-    content: html`<div class="block unbroken verification">
-      ${new SafeHtml(renderSVG(url, { ecc: 'M', border: QR_QUIET_ZONE }))}
-      <div>
-        <p>${t('pdf.verification.explanation')}</p>
-        <a href="${url}"><code>${url}</code></a>
+    avoidsPageBreak: true,
+    content: html`<div class="verification">
+        <div>
+          ${history}
+          <p class="block note">${t('pdf.verification.explanation')}</p>
+        </div>
+        ${qrCode}
       </div>
-    </div>`,
+      <a class="verification-url" href="${url}"><code>${url}</code></a>`,
   };
 }
 
-export function buildDeclarationSection({ t }: DocumentContext): DocumentSection {
+/** It names the incident, because it can be alone on the last page. */
+export function buildDeclarationSection(occurredAt: string, { t, formatInstant }: DocumentContext): DocumentSection {
   return {
     title: t('pdf.declaration.title'),
-    content: html`<div class="block unbroken">
-      <p>${t('pdf.declaration.text')}</p>
+    avoidsPageBreak: true,
+    content: html`<div class="block">
+      <p>${t('pdf.declaration.text', { time: formatInstant(occurredAt) })}</p>
       <div class="signatures note">
         <p>${t('pdf.declaration.placeAndDate')}</p>
         <p>${t('pdf.declaration.signature')}</p>
