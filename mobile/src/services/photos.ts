@@ -1,6 +1,6 @@
 import type { AccountData } from './account';
 import { getAuthOptions } from './accountAuth';
-import { ignoreNotFound } from './uploads/failures';
+import { ignoreNotFound } from './apiError';
 import type { Photo } from '../types/api';
 import { deletePhoto } from '../types/api/sdk.gen';
 import type { LocalPhoto } from '../types/photo';

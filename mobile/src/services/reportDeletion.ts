@@ -1,8 +1,8 @@
 import type { AccountData } from './account';
 import { getAuthOptions } from './accountAuth';
+import { ignoreNotFound } from './apiError';
 import { discardDraft } from './drafts';
 import { evictReport } from './reportCache';
-import { ignoreNotFound } from './uploads/failures';
 import { listReportUploads, removeUpload } from './uploads/mediaUploads';
 import { deleteReportVoiceKeys } from './voice/deletion';
 import { deleteReport as requestDeletion } from '../types/api/sdk.gen';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IncidentCard } from '../reports/IncidentCard';
 import { useDraftStatus } from '../../hooks/uploadStatus';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useVoicePlayer } from '../../hooks/useVoicePlayer';
@@ -11,6 +10,7 @@ import type { Draft } from '../../stores/drafts';
 import { spacing } from '../../styles/layout';
 import { createReportBody } from '../../utils/reportValues';
 import { PhotoGallery } from '../photos/PhotoGallery';
+import { IncidentCard } from '../reports/IncidentCard';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';

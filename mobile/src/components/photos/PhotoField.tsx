@@ -6,7 +6,6 @@ import { PhotoGallery } from './PhotoGallery';
 import { PhotoPermissionNotice } from './PhotoPermissionNotice';
 import { tileShape } from './PhotoTile';
 import { type PhotoPickerOptions, usePhotoPicker } from '../../hooks/photos';
-import { fixedColors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import type { AnyPhoto } from '../../types/photo';
@@ -93,17 +92,17 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     top: -spacing.md,
     right: -spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
+    alignItems: 'flex-end',
     paddingTop: spacing.sm,
+    paddingRight: spacing.xs,
   },
   removeBadge: {
     width: 24,
     height: 24,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: fixedColors.white,
+    borderWidth: 2,
+    borderColor: colors.surface,
     borderRadius: radii.full,
     backgroundColor: colors.text,
   },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useReportFormContext } from '../../hooks/reportForm';
 import { MAX_DESCRIPTION_LENGTH } from '../../utils/reportValidation';
@@ -30,6 +31,7 @@ export function DescriptionField(): ReactNode {
         value={value}
         error={fieldState.error?.message}
         onChangeText={onChange}
+        style={styles.input}
       />
       {length >= MIN_LENGTH_FOR_COUNTER && (
         <Text variant="caption" align="right" color={length > MAX_DESCRIPTION_LENGTH ? 'danger' : 'textSecondary'}>
@@ -39,3 +41,8 @@ export function DescriptionField(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines at first, so that the time and the location are in view.
+  input: { minHeight: 70 },
+});

@@ -52,5 +52,5 @@ export function EvidenceCard({ formId, report }: EvidenceCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.md },
+  card: { gap: spacing.sm + 2, paddingTop: spacing.sm + 2 },
 });

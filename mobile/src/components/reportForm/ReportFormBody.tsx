@@ -95,5 +95,5 @@ export function ReportFormBody({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  vehicleCard: { paddingBottom: spacing.sm },
+  vehicleCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

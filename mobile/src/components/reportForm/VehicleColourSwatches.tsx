@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { OptionRow } from './OptionRow';
 import { useReportFormContext } from '../../hooks/reportForm';
 import { vehicleColors } from '../../styles/colors';
-import { radii } from '../../styles/layout';
+import { radii, spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import type { VehicleColour } from '../../types/api';
 
@@ -34,7 +34,13 @@ export function VehicleColourSwatches(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  ring: { padding: 2, borderWidth: 2, borderColor: colors.surface, borderRadius: radii.full },
+  ring: {
+    marginRight: spacing.sm + 2,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.full,
+  },
   selectedRing: { borderColor: colors.primary },
   swatch: { width: 34, height: 34, borderWidth: 1, borderColor: colors.outline, borderRadius: radii.full },
 }));

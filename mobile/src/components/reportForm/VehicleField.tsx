@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { VehicleColourSwatches } from './VehicleColourSwatches';
 import { VehicleTypeChips } from './VehicleTypeChips';
@@ -17,7 +17,7 @@ export function VehicleField(): ReactNode {
   const [vehicleType, vehicleColour] = useWatch({ control, name: ['vehicleType', 'vehicleColour'] });
   const hasSelection = vehicleType !== null || vehicleColour !== null;
   return (
-    <View style={styles.field}>
+    <View>
       <WrapRow justify="space-between">
         <Text variant="bodyStrong">{t('reportForm.vehicle')}</Text>
         <Text variant="caption" color="textSecondary">
@@ -31,7 +31,3 @@ export function VehicleField(): ReactNode {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 2 },
-});

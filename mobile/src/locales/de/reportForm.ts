@@ -60,14 +60,14 @@ export const reportForm = {
 
   suggestionTitle: 'Angaben aus deinem Foto übernehmen?',
   suggestions: {
-    time: { message: 'Aufgenommen: {{time}}', action: 'Zeit übernehmen' },
-    location: { message: 'Es enthält einen eigenen Ort.', action: 'Ort übernehmen' },
-    both: { message: 'Aufgenommen: {{time}}, mit eigenem Ort.', action: 'Übernehmen' },
+    time: { message: 'Es enthält die Zeit der Aufnahme: {{time}}', action: 'Zeit übernehmen' },
+    location: { message: 'Es enthält den Ort der Aufnahme.', action: 'Ort übernehmen' },
+    both: { message: 'Es enthält Ort und Zeit der Aufnahme: {{time}}', action: 'Übernehmen' },
   },
   dismissSuggestion: 'Nein danke',
 
   seekWitnesses: 'Zeugen suchen',
-  seekWitnessesHint: 'Leute in der Nähe sehen Beschreibung, Fahrzeug, ungefähre Zeit und Gegend. Nie, wer du bist.',
+  seekWitnessesHint: 'Leute in der Nähe sehen, was ungefähr wo passiert ist, aber nie, wer du bist.',
   appealExpired: 'Die 60 Tage dieses Aufrufs sind vorbei.',
   shareDescription: 'Mit Treffern teilen',
   shareDescriptionHint: 'Wer eine passende Meldung hat, kann deine Beschreibung lesen.',

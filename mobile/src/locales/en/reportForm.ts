@@ -60,14 +60,14 @@ export const reportForm = {
 
   suggestionTitle: 'Use the details from your photo?',
   suggestions: {
-    time: { message: 'Taken: {{time}}', action: 'Use its time' },
-    location: { message: 'It has a location of its own.', action: 'Use its place' },
-    both: { message: 'Taken: {{time}}, with a location of its own.', action: 'Use both' },
+    time: { message: 'It knows when it was taken: {{time}}', action: 'Use its time' },
+    location: { message: 'It knows where it was taken.', action: 'Use its place' },
+    both: { message: 'It knows where and when it was taken: {{time}}', action: 'Use both' },
   },
   dismissSuggestion: 'No thanks',
 
   seekWitnesses: 'Seek witnesses',
-  seekWitnessesHint: 'People nearby see your description, the vehicle and the rough time and area. Never who you are.',
+  seekWitnessesHint: 'People nearby see what happened and roughly where, never who you are.',
   appealExpired: 'This appeal has run for its 60 days.',
   shareDescription: 'Share with matches',
   shareDescriptionHint: 'People whose report matches yours can read your description.',

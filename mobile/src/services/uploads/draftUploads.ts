@@ -1,4 +1,4 @@
-import { getErrorCode, ignoreNotFound, isTransientError } from './failures';
+import { getErrorCode, isTransientError } from './failures';
 import { enqueueMedia } from './mediaUploads';
 import type { Draft } from '../../stores/drafts';
 import type { Report } from '../../types/api';
@@ -6,7 +6,7 @@ import { createReport, getReportByIdempotencyKey, updateReport } from '../../typ
 import { createReportBody } from '../../utils/reportValues';
 import type { AccountData } from '../account';
 import { getAuthOptions } from '../accountAuth';
-import { ApiError } from '../apiError';
+import { ApiError, ignoreNotFound } from '../apiError';
 import { findDraft } from '../drafts';
 import { cacheReport } from '../reportCache';
 import { deleteReport } from '../reportDeletion';

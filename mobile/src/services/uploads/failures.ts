@@ -1,4 +1,4 @@
-import { ApiError, type ApiErrorCode, hasErrorCode } from '../apiError';
+import { ApiError, type ApiErrorCode } from '../apiError';
 
 const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
   'network',
@@ -18,12 +18,4 @@ export function getErrorCode(error: unknown): ApiErrorCode {
 /** Whether the same request can succeed later. */
 export function isTransientError(code: ApiErrorCode): boolean {
   return TRANSIENT_ERROR_CODES.includes(code);
-}
-
-/** A rejection handler for a request whose resource may not exist. */
-export function ignoreNotFound(error: unknown): null {
-  if (!hasErrorCode(error, 'not_found')) {
-    throw error;
-  }
-  return null;
 }

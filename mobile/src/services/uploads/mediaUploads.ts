@@ -50,12 +50,12 @@ export function resetUpload(account: AccountData, upload: MediaUpload): Promise<
   return account.mediaUploads.saveRecord({ ...upload, status: 'pending', failureCount: 0, errorCode: null });
 }
 
-/** Deletes a photo's file too. A voice note stays on the phone. */
+/** Deletes a photo's file first, so that none outlives its record. A voice note stays on the phone. */
 export async function removeUpload(account: AccountData, upload: MediaUpload): Promise<void> {
-  await account.mediaUploads.deleteRecord(upload.id);
   if (upload.kind === 'photo') {
     await account.adapters.files.deleteFile(upload.photo.path);
   }
+  await account.mediaUploads.deleteRecord(upload.id);
 }
 
 function isQueued(account: AccountData, upload: MediaUpload): boolean {
@@ -70,6 +70,10 @@ async function fetchReport(account: AccountData, reportId: string): Promise<Repo
 async function sendFile(account: AccountData, upload: MediaUpload, onProgress: ProgressListener): Promise<void> {
   const { reportId } = upload;
   if (upload.kind === 'photo') {
+    if ((await account.adapters.files.getSize(upload.photo.path)) === null) {
+      // The app was terminated during `removeUpload`.
+      return;
+    }
     const photo = await uploadPhoto(account, { route: `/reports/${reportId}/photos`, photo: upload.photo, onProgress });
     if (!isQueued(account, upload)) {
       await deleteUploadedPhoto(account, photo.id);

@@ -54,5 +54,7 @@ test('a pending draft is uploaded only once its own account has signed in again'
 
   await switchAccount(app, 'user-1');
 
-  expect(server.listRequests(/^POST/)).toMatchObject([{ idempotencyKey: 'draft-2', authorization: 'Bearer token-of-user-1' }]);
+  expect(server.listRequests(/^POST/)).toMatchObject([
+    { idempotencyKey: 'draft-2', authorization: 'Bearer token-of-user-1' },
+  ]);
 });
