@@ -13,6 +13,9 @@ import {
 } from './support/environment';
 import type { TestOptions } from './support/fixtures';
 
+// The tests share the phones' time zone, so the reports that they arrange have the phones' UTC offset.
+process.env.TZ = 'Europe/Berlin';
+
 /** The filter ignores SIGTERM, so that the pipe stays open until the server has shut down. */
 const OMIT_INFO_LOGS = `2>&1 | (trap '' TERM; grep --line-buffered -v -e INFO -e '^E-mail to') >&2`;
 
@@ -51,7 +54,7 @@ export default defineConfig<TestOptions>({
     baseURL: previewUrl.origin,
     viewport: REGULAR_DISPLAY.viewport,
     locale: 'en-GB',
-    timezoneId: 'Europe/Berlin',
+    timezoneId: process.env.TZ,
     permissions: ['clipboard-write'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

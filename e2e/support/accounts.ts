@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Report, ReportCreate } from '@sightline/mobile/src/types/api';
 import type { Position } from '@sightline/mobile/src/types/position';
 import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import { formatISO } from 'date-fns/formatISO';
 
 import { apiUrl, serverDataDirectory } from './environment';
 import { createUniqueEmail } from './testData';
@@ -31,7 +32,7 @@ export async function createTestAccount(position: Position): Promise<TestAccount
   async function createReport(fields?: Partial<ReportCreate>): Promise<Report> {
     const response = await api.post<Report>('/reports', {
       ...position,
-      occurredAt: new Date(Date.now() - INCIDENT_AGE_MS).toISOString(),
+      occurredAt: formatISO(Date.now() - INCIDENT_AGE_MS),
       description: 'Van overtook me with about 30 cm to spare, then cut in and turned right.',
       vehicleType: 'van',
       vehicleColour: 'white',
