@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
+  type InfiniteData,
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -11,7 +13,7 @@ import { useEffect } from 'react';
 import { useOnlineQuery } from './useOnlineQuery';
 import { queryKeys } from '../services/queryKeys';
 import { cacheReport } from '../services/reportCache';
-import type { Appeal, SharedView } from '../types/api';
+import type { Appeal, AppealPage, SharedView } from '../types/api';
 import { closeAppeal, getAppeal, getSharedView, listAppeals } from '../types/api/sdk.gen';
 import type { Position } from '../types/position';
 import { createAppealQuery } from '../utils/appealSearch';
@@ -21,17 +23,21 @@ export const SEARCH_RADIUS_KM = 5;
 
 /** Bounds the number of map markers. Scrolling the list loads the rest. */
 const MAX_PRELOADED_APPEAL_COUNT = 500;
+const LIST_KEY = [...queryKeys.appeals, 'list'];
 
 /** Returns the first page as soon as it arrives, then loads further pages so that the map's counts are complete. */
 export function useAppealList(center: Position | null): UseInfiniteQueryResult<Appeal[]> {
+  const isFocused = useIsFocused();
   const area = center && createAppealQuery(center, SEARCH_RADIUS_KM);
   const query = useInfiniteQuery({
     ...cursorPagination,
-    queryKey: [...queryKeys.appeals, 'list', area],
+    queryKey: [...LIST_KEY, area],
     queryFn: area
       ? async ({ pageParam }) => (await listAppeals({ query: { ...area, cursor: pageParam } })).data
       : skipToken,
     select: getPagedItems<Appeal>,
+    // No socket event announces other users' appeals, so each return to the screen refetches them.
+    enabled: isFocused && area !== null,
   });
 
   const { fetchNextPage } = query;
@@ -47,9 +53,15 @@ export function useAppealList(center: Position | null): UseInfiniteQueryResult<A
 }
 
 export function useAppeal(id: string): UseQueryResult<Appeal> {
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: [...queryKeys.appeals, 'detail', id],
     queryFn: async () => (await getAppeal({ path: { id } })).data,
+    initialData: () =>
+      queryClient
+        .getQueriesData<InfiniteData<AppealPage>>({ queryKey: LIST_KEY })
+        .flatMap(([, list]) => getPagedItems(list))
+        .find((appeal) => appeal.id === id),
   });
 }
 

@@ -13,7 +13,7 @@ export type LocationStatus = LocationOutcome | 'undetermined' | 'locating';
 
 interface DevicePosition {
   status: LocationStatus;
-  /** While `status` is `locating`, the position that the phone remembers. */
+  /** Until the first fix arrives, the position that the phone remembers. */
   position: Position | null;
   /** Shows the permission prompt if necessary, and takes a new fix. */
   refreshPosition(): Promise<LocationOutcome>;
@@ -29,7 +29,11 @@ export function useDevicePosition(): DevicePosition {
   const lastPosition = useLastPosition();
   const isFocused = useIsFocused();
   const { status: permission, requestPermission } = usePermission('location');
-  const { data: outcome, refetch } = useQuery({
+  const {
+    data: outcome,
+    isFetching,
+    refetch,
+  } = useQuery({
     queryKey: ['deviceLocation'],
     queryFn: () => locateDevice(account, () => undefined),
     enabled: isFocused && permission === 'granted',
@@ -46,5 +50,6 @@ export function useDevicePosition(): DevicePosition {
   if (permission !== 'granted') {
     return { status: permission ?? 'locating', position: null, refreshPosition };
   }
-  return { status: outcome ?? 'locating', position: outcome === 'unavailable' ? null : lastPosition, refreshPosition };
+  const status = isFetching || !outcome ? 'locating' : outcome;
+  return { status, position: outcome === 'unavailable' ? null : lastPosition, refreshPosition };
 }

@@ -57,8 +57,7 @@ export function AppealScreen({ route }: StaticScreenProps<{ appealId: string }>)
         {appeal ? (
           <>
             <AppealCard appeal={appeal}>
-              <DistancePill appeal={appeal} />
-              {appeal.isOwn && <Pill tone="primary" label={t('appeals.yours')} />}
+              {appeal.isOwn ? <Pill tone="primary" label={t('appeals.yours')} /> : <DistancePill appeal={appeal} />}
             </AppealCard>
             {!query.data && (
               <Notice

@@ -7,6 +7,7 @@ import { ContactButton } from '../components/contacts/ContactButton';
 import { ModerationButton } from '../components/moderation/ModerationButton';
 import { PhotoGallery } from '../components/photos/PhotoGallery';
 import { Button } from '../components/ui/Button';
+import { ExpandableText } from '../components/ui/ExpandableText';
 import { Notice } from '../components/ui/Notice';
 import { Pill } from '../components/ui/Pill';
 import { QueryFallback } from '../components/ui/QueryFallback';
@@ -15,7 +16,6 @@ import { ScreenFooter } from '../components/ui/ScreenFooter';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Skeleton } from '../components/ui/Skeleton';
-import { Text } from '../components/ui/Text';
 import { TitledCard } from '../components/ui/TitledCard';
 import { WrapRow } from '../components/ui/WrapRow';
 import { useOfferActions, useReceivedOffer } from '../hooks/offers';
@@ -41,7 +41,7 @@ function ReceivedOfferCard({ offer }: { offer: ReceivedOffer }): ReactNode {
       title={t('offers.received.witness', { number: offer.witnessNumber })}
       subtitle={formatDayAndTime(toPhoneTimestamp(offer.createdAt))}
     >
-      <Text selectable>{offer.statement}</Text>
+      <ExpandableText text={offer.statement} />
       <PhotoGallery photos={offer.photos} />
       <WrapRow>
         {offer.status === 'acknowledged' ? (

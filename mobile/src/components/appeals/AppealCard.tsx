@@ -4,16 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../hooks/useServices';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { spacing } from '../../styles/layout';
 import type { SharedView } from '../../types/api';
 import { getCellId } from '../../utils/appealMap';
 import { toPhoneTimestamp } from '../../utils/timestamps';
 import { describeVehicle } from '../../utils/vehicles';
 import { Card } from '../ui/Card';
+import { ExpandableText } from '../ui/ExpandableText';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
 
-const MAP_SPAN_M = 850;
+const MAP_SPAN_M = 900;
 
 interface AppealCardProps {
   appeal: SharedView;
@@ -31,6 +33,7 @@ export function AppealCard({ appeal, children }: AppealCardProps): ReactNode {
   const cells = [{ id: getCellId(appeal), center: region.center }];
   return (
     <Card
+      style={styles.body}
       cover={
         <MapView
           isInteractive={false}
@@ -48,11 +51,12 @@ export function AppealCard({ appeal, children }: AppealCardProps): ReactNode {
         <Pill icon="time" label={formatApproximateTime(toPhoneTimestamp(appeal.occurredAt))} />
         {children}
       </WrapRow>
-      <Text>{appeal.description}</Text>
+      <ExpandableText text={appeal.description} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { height: 140 },
+  map: { height: 120 },
+  body: { gap: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AppealSearch } from '../../hooks/useAppealSearch';
 import { useAdapters } from '../../hooks/useServices';
 import { floatingShadow, spacing } from '../../styles/layout';
+import { createThemedStyles } from '../../styles/theme';
 import { countAppealsByCell } from '../../utils/appealMap';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -21,6 +22,7 @@ interface AppealMapProps {
 export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { MapView } = useAdapters();
   // Markers render after the list, so their number does not delay the first content.
@@ -80,7 +82,7 @@ export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   controls: {
     position: 'absolute',
     left: spacing.lg,
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   topControls: { justifyContent: 'center' },
-  floating: { flexShrink: 1, boxShadow: floatingShadow },
-});
+  floating: { flexShrink: 1, borderWidth: 1, borderColor: colors.mapRoad, boxShadow: floatingShadow },
+}));

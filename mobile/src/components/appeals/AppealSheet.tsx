@@ -11,6 +11,7 @@ import { AppealListFallback } from './AppealListFallback';
 import { AppealRow } from './AppealRow';
 import { SEARCH_RADIUS_KM } from '../../hooks/appeals';
 import type { AppealSearch } from '../../hooks/useAppealSearch';
+import { hasErrorCode } from '../../services/apiError';
 import { spacing } from '../../styles/layout';
 import type { Appeal } from '../../types/api';
 import { loadNextPage } from '../../utils/pagination';
@@ -38,6 +39,9 @@ function describeResults(
     const count = appeals.length;
     const title = t(`appeals.counts.${source}`, { count, total: query.hasNextPage ? `${count}+` : count });
     return { title, subtitle: t('appeals.searchScope', { radiusKm: SEARCH_RADIUS_KM }) };
+  }
+  if (query.error) {
+    return { title: hasErrorCode(query.error, 'network') ? t('common.offlineTitle') : t('common.loadFailedTitle') };
   }
   const isLocating = !source && locationStatus === 'locating';
   return { title: t('appeals.listTitle'), subtitle: isLocating ? t('appeals.location.locating') : undefined };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller, useController } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
@@ -7,8 +7,8 @@ import { ContactKindPicker } from './ContactKindPicker';
 import type { ContactFormValues } from '../../hooks/useContactForm';
 import { type ContactKind, isValidContactDetail } from '../../utils/contactDetails';
 import { Card } from '../ui/Card';
+import { FormTextField } from '../ui/FormTextField';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 
 const keyboardProps: Record<ContactKind, TextInputProps> = {
   email: { keyboardType: 'email-address', autoComplete: 'email' },
@@ -24,26 +24,18 @@ export function ContactDetailFields({ control }: { control: Control<ContactFormV
         {t('contacts.form.heading')}
       </Text>
       <ContactKindPicker value={kind} onChange={setKind} />
-      <Controller
+      {/* The return key only closes the keyboard: consent takes a press on the labelled button. */}
+      <FormTextField
         key={kind}
         control={control}
         name={kind}
         rules={{ validate: (text) => isValidContactDetail(kind, text) || t(`contacts.form.errors.${kind}`) }}
-        render={({ field, fieldState }) => (
-          // The return key only closes the keyboard: consent takes a press on the labelled button.
-          <TextField
-            ref={field.ref}
-            label={t(`contacts.form.labels.${kind}`)}
-            hint={t(`contacts.form.hints.${kind}`)}
-            error={fieldState.error?.message}
-            value={field.value}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="done"
-            onChangeText={field.onChange}
-            {...keyboardProps[kind]}
-          />
-        )}
+        label={t(`contacts.form.labels.${kind}`)}
+        hint={t(`contacts.form.hints.${kind}`)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        {...keyboardProps[kind]}
       />
     </Card>
   );

@@ -54,6 +54,7 @@ export function AppealResponse({ appeal, form, offerId }: AppealResponseProps): 
   }
   return (
     <>
+      <Notice icon="eye-off" message={t('offers.form.notice')} />
       <Card>
         <StatementField form={form} />
         <PhotoField
@@ -64,7 +65,6 @@ export function AppealResponse({ appeal, form, offerId }: AppealResponseProps): 
           onRemove={photos.removePhoto}
         />
       </Card>
-      <Notice icon="eye-off" message={t('offers.form.notice')} />
     </>
   );
 }

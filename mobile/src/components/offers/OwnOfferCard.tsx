@@ -5,6 +5,7 @@ import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import type { OfferStatus, OwnOffer } from '../../types/api';
 import { toPhoneTimestamp } from '../../utils/timestamps';
 import { describeVehicle, vehicleIcons } from '../../utils/vehicles';
+import { ExpandableText } from '../ui/ExpandableText';
 import { Pill, type PillProps } from '../ui/Pill';
 import { Text } from '../ui/Text';
 import { TitledCard } from '../ui/TitledCard';
@@ -17,6 +18,14 @@ const statusPills: Record<OfferStatus, Omit<PillProps, 'label'>> = {
   acknowledged: { icon: 'heart', tone: 'success' },
   withdrawn: { icon: 'arrow-undo', tone: 'neutral' },
 };
+
+function StatementText({ statement, isPreview }: { statement: string | null; isPreview: boolean }): ReactNode {
+  const { t } = useTranslation();
+  if (statement === null) {
+    return <Text color="textSecondary">{t('offers.own.erased')}</Text>;
+  }
+  return isPreview ? <Text numberOfLines={PREVIEW_LINE_COUNT}>{statement}</Text> : <ExpandableText text={statement} />;
+}
 
 interface OwnOfferCardProps {
   offer: OwnOffer;
@@ -37,11 +46,7 @@ export function OwnOfferCard({ offer, children, onPress }: OwnOfferCardProps): R
       subtitle={formatApproximateTime(toPhoneTimestamp(appeal.occurredAt))}
       onPress={onPress}
     >
-      {statement === null ? (
-        <Text color="textSecondary">{t('offers.own.erased')}</Text>
-      ) : (
-        <Text numberOfLines={onPress && PREVIEW_LINE_COUNT}>{statement}</Text>
-      )}
+      <StatementText statement={statement} isPreview={onPress !== undefined} />
       {children}
       <WrapRow>
         <Pill label={t(`offers.own.statuses.${status}`)} {...statusPills[status]} />

@@ -10,18 +10,18 @@ import { TitledCard } from '../ui/TitledCard';
 /** The photos of a sent statement that are still uploading, or have failed. */
 export function UnsentPhotos({ photos }: { photos: StatementPhotos }): ReactNode {
   const { t } = useTranslation();
-  const { unsentPhotos, uploadError, uploadProgress } = photos;
+  const { isUploading, unsentPhotos, uploadError, uploadProgress } = photos;
   const count = unsentPhotos.length;
   if (count === 0) {
     return null;
   }
-  if (uploadError) {
+  if (!isUploading) {
     return (
       <TitledCard
         icon="alert-circle"
         tone="warning"
         title={t('offers.photos.failed', { count })}
-        subtitle={getErrorMessage(uploadError, t)}
+        subtitle={uploadError ? getErrorMessage(uploadError, t) : undefined}
       >
         <PhotoGallery photos={unsentPhotos} />
       </TitledCard>

@@ -21,9 +21,9 @@ export const appeals = {
   emptyMessage: 'Hier sucht gerade niemand Zeugen. Verschiebe die Karte an einen Ort, an dem du warst.',
   location: {
     locating: 'Dein Standort wird gesucht …',
-    undetermined: 'Mit deinem Standort siehst du Aufrufe in der Nähe. Nur eine gerundete Position verlässt dein Handy.',
-    denied: 'Erlaube den Standortzugriff für Aufrufe in der Nähe, oder verschiebe die Karte und suche dort.',
-    unavailable: 'Dein Standort wurde nicht gefunden. Verschiebe die Karte und suche dort, oder versuche es erneut.',
+    undetermined: 'Sieh Aufrufe in deiner Nähe. Nur eine gerundete Position verlässt dein Handy.',
+    denied: 'Erlaube den Standortzugriff oder verschiebe die Karte und suche dort.',
+    unavailable: 'Kein Standort gefunden. Verschiebe die Karte und suche dort.',
     allow: 'Standort verwenden',
     deniedToast: 'Der Standortzugriff ist aus. Du kannst ihn in den Einstellungen erlauben.',
     unavailableToast: 'Dein Standort wurde nicht gefunden.',

@@ -21,7 +21,7 @@ export const appeals = {
   emptyMessage: 'Nobody is looking for witnesses here right now. Move the map to check a place where you have been.',
   location: {
     locating: 'Finding your location…',
-    undetermined: 'Use your location to see appeals near you. Only a rounded position leaves your phone.',
+    undetermined: 'See appeals near you. Only a rounded position leaves your phone.',
     denied: 'Allow location access to see appeals near you, or move the map and search there.',
     unavailable: 'Your location could not be found. Move the map and search there, or try again.',
     allow: 'Use my location',

@@ -19,7 +19,7 @@ export const contacts = {
   },
   states: {
     unanswered: 'Needs your answer',
-    waiting: 'Waiting for an answer',
+    waiting: 'Awaiting answer',
     accepted: 'Details shared',
     declined: 'Declined',
     cancelled: 'Cancelled',
