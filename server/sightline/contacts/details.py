@@ -16,7 +16,8 @@ PHONE_CHARACTERS_PATTERN = re.compile(rf"\(?\+?(?:[0-9 ()./]|{DASH})+")
 def parse_contact_detail(text: str) -> str:
     """Return `text` without the invisible characters that copying from an address book adds."""
     characters = unicodedata.normalize("NFKC", text)
-    detail = "".join(c for c in characters if unicodedata.category(c) != "Cf").strip()
+    visible = (character for character in characters if unicodedata.category(character) != "Cf")
+    detail = "".join(visible).strip()
     if not (_is_email_address(detail) or _is_phone_number(detail)):
         raise ApiError(ErrorCode.INVALID_CONTACT_DETAIL, field="detail")
     return detail

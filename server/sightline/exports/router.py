@@ -21,7 +21,6 @@ from sightline.media.router import BINARY_CONTENT
 ZIP = "application/zip"
 HTML_CONTENT = {"text/html": {"schema": {"type": "string"}}}
 VERIFICATION_PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
     "Referrer-Policy": "no-referrer",
     "X-Frame-Options": "DENY",
@@ -44,10 +43,7 @@ async def export_user_data(
 ) -> StreamingResponse:
     """Stream the caller's data as a ZIP archive of JSON files and media."""
     archive = UserArchive(database, media_store, user_id, now)
-    headers = {
-        "Content-Disposition": f'attachment; filename="Sightline-{now:%Y-%m-%d}.zip"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="Sightline-{now:%Y-%m-%d}.zip"'}
     return StreamingResponse(archive.stream_bytes(), media_type=ZIP, headers=headers)
 
 

@@ -11,7 +11,7 @@ from datetime import datetime, timedelta
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.database import Database
@@ -41,7 +41,7 @@ async def stage_files(
             await media_store.write_file(storage_id, content)
         yield
     finally:
-        await _delete_files(database, media_store, UnreferencedFileRecord.storage_id.in_(files))
+        await _discard_uploads(database, media_store, UnreferencedFileRecord.storage_id.in_(files))
 
 
 async def unlist_files(session: AsyncSession, *, storage_ids: Collection[UUID]) -> None:
@@ -52,22 +52,11 @@ async def unlist_files(session: AsyncSession, *, storage_ids: Collection[UUID]) 
 
 
 async def delete_unreferenced_files(database: Database, media_store: MediaStore) -> None:
-    """Delete the files of deleted rows. Call it after the deletion is committed."""
-    await _delete_files(database, media_store, UnreferencedFileRecord.upload_started_at.is_(None))
+    """Delete the files of deleted rows. Call it after the deletion is committed.
 
-
-async def delete_abandoned_uploads(
-    database: Database, media_store: MediaStore, *, now: datetime
-) -> None:
-    is_abandoned = UnreferencedFileRecord.upload_started_at < now - UPLOAD_TIMEOUT
-    await _delete_files(database, media_store, is_abandoned)
-
-
-async def _delete_files(
-    database: Database, media_store: MediaStore, condition: ColumnElement[bool]
-) -> None:
-    """Delete the listed files. One that the store fails to delete stays listed for a later call."""
-    statement = select(UnreferencedFileRecord.storage_id).where(condition)
+    A file that the store fails to delete stays listed for a later call.
+    """
+    statement = select(UnreferencedFileRecord.storage_id).filter_by(upload_started_at=None)
     while True:
         async with database.begin() as session:
             storage_ids = (await session.scalars(statement.limit(DELETION_BATCH_SIZE))).all()
@@ -76,6 +65,25 @@ async def _delete_files(
             return
         async with database.begin() as session:
             await unlist_files(session, storage_ids=deleted_ids)
+
+
+async def delete_abandoned_uploads(
+    database: Database, media_store: MediaStore, *, now: datetime
+) -> None:
+    is_abandoned = UnreferencedFileRecord.upload_started_at < now - UPLOAD_TIMEOUT
+    await _discard_uploads(database, media_store, is_abandoned)
+
+
+async def _discard_uploads(
+    database: Database, media_store: MediaStore, condition: ColumnElement[bool]
+) -> None:
+    # Unlike a SELECT, the UPDATE waits for a commit that is still in progress, so it never matches
+    # the file of an upload that succeeds.
+    statement = update(UnreferencedFileRecord).where(condition).values(upload_started_at=None)
+    async with database.begin() as session:
+        discarded_id = await session.scalar(statement.returning(UnreferencedFileRecord.storage_id))
+    if discarded_id is not None:
+        await delete_unreferenced_files(database, media_store)
 
 
 async def _delete_from_store(media_store: MediaStore, storage_ids: Sequence[UUID]) -> list[UUID]:

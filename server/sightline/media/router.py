@@ -139,9 +139,5 @@ async def delete_voice_attachment(
 
 
 def _stream_file(file: StoredFile, media_type: str) -> StreamingResponse:
-    headers = {
-        "Content-Length": str(file.size),
-        "Cache-Control": "no-store",
-        "X-Content-Type-Options": "nosniff",
-    }
+    headers = {"Content-Length": str(file.size), "X-Content-Type-Options": "nosniff"}
     return StreamingResponse(file.chunks, media_type=media_type, headers=headers)

@@ -6,7 +6,7 @@ from io import BytesIO
 
 from PIL import Image
 
-from tests.support.api import read_json
+from tests.support.api import build_idempotency_headers, read_json
 
 CIPHERTEXT = bytes(range(256))
 VOICE_QUERY = {"durationSec": 42, "encKeyRef": "voice-key.1"}
@@ -27,10 +27,6 @@ def build_png_with_declared_size(width, height):
     png = build_image(image_format="PNG")
     header = b"IHDR" + struct.pack(">II", width, height) + png[24:29]
     return png[:12] + header + struct.pack(">I", zlib.crc32(header)) + png[33:]
-
-
-def build_idempotency_headers(idempotency_key):
-    return {"Idempotency-Key": idempotency_key} if idempotency_key else {}
 
 
 async def post_photo(client, parent, *, content=None, idempotency_key=None):

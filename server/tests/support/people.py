@@ -1,7 +1,14 @@
 """Requests between users: appeals, offers, contact requests, flags and blocks."""
 
-from tests.support.api import ORIGIN, create_report, get_json, list_items, list_matches, read_json
-from tests.support.media import build_idempotency_headers
+from tests.support.api import (
+    ORIGIN,
+    build_idempotency_headers,
+    create_report,
+    get_json,
+    list_items,
+    list_matches,
+    read_json,
+)
 
 STATEMENT = "I was waiting at the lights and saw all of it."
 REQUESTER_DETAIL = "requester@example.org"
