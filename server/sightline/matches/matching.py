@@ -4,7 +4,7 @@ from collections.abc import Set
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, bindparam, delete, or_, select, update
+from sqlalchemy import ColumnElement, and_, bindparam, delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -25,7 +25,14 @@ from sightline.models import (
     NotificationType,
     ReportRecord,
 )
-from sightline.notifications.delivery import NewNotification, send_notifications
+from sightline.notifications.delivery import (
+    EventName,
+    NewNotification,
+    SocketEvent,
+    publish_events,
+    send_notifications,
+)
+from sightline.visibility import MATCH_SIDES, OTHER_REPORT
 
 SELECT_MATCHABLE_REPORTS = select(*ReportRecord.__table__.c[MatchableReport._fields])
 
@@ -63,11 +70,11 @@ async def create_matches(
     *,
     now: datetime,
     notified_report_ids: Set[UUID] = frozenset(),
-) -> int:
-    """Store the matches of `report`, notify both owners of each new one, and return the count."""
+) -> set[UUID]:
+    """Store the matches, notify both owners of each new one, and return the other reports' ids."""
     results = await _find_matches(session, report)
     if not results:
-        return 0
+        return set()
 
     rows = []
     notifications = []
@@ -91,37 +98,55 @@ async def create_matches(
             ]
     await session.execute(UPSERT_MATCH, rows)
     await send_notifications(session, notifications, now=now)
-    return len(results)
+    return {result.other_report.id for result in results}
 
 
 async def recompute_matches(
     session: AsyncSession, report: MatchableReport, *, now: datetime
 ) -> None:
     """Invalidate all matches of an edited `report`, then restore those that still hold."""
-    is_match_of_report = or_(
-        MatchRecord.report_a_id == report.id, MatchRecord.report_b_id == report.id
-    )
     earlier_pairs = await session.execute(
         update(MatchRecord)
-        .where(is_match_of_report)
-        .values(invalidated_at=now)
+        .where(or_(MatchRecord.report_a_id == report.id, MatchRecord.report_b_id == report.id))
+        .values(invalidated_at=func.coalesce(MatchRecord.invalidated_at, now))
         .returning(MatchRecord.report_a_id, MatchRecord.report_b_id)
     )
-    notified_report_ids = {report_id for pair in earlier_pairs for report_id in pair}
-    await create_matches(session, report, now=now, notified_report_ids=notified_report_ids)
-
-    invalid_match_ids = select(MatchRecord.id).where(
-        is_match_of_report, MatchRecord.invalidated_at.is_not(None)
+    earlier_report_ids = {report_id for pair in earlier_pairs for report_id in pair} - {report.id}
+    matched_report_ids = await create_matches(
+        session, report, now=now, notified_report_ids=earlier_report_ids
     )
+    if earlier_report_ids - matched_report_ids:
+        await _retract_matches(session, report_id=report.id, invalidated_at=now)
+
+
+async def publish_match_removals(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Make the other owner of each selected row of MATCH_SIDES refetch, without a notification."""
+    rows = await session.execute(
+        select(OTHER_REPORT.owner_id, MATCH_SIDES.c.id).where(
+            MATCH_SIDES.c.other_report_id == OTHER_REPORT.id, condition
+        )
+    )
+    events = [SocketEvent(owner_id, EventName.MATCH, match_id) for owner_id, match_id in rows]
+    await publish_events(session, events)
+
+
+async def _retract_matches(
+    session: AsyncSession, *, report_id: UUID, invalidated_at: datetime
+) -> None:
+    condition = and_(
+        MATCH_SIDES.c.report_id == report_id, MATCH_SIDES.c.invalidated_at == invalidated_at
+    )
+    match_ids = select(MATCH_SIDES.c.id).where(condition)
     await session.execute(
-        delete(NotificationRecord).where(NotificationRecord.match_id.in_(invalid_match_ids))
+        delete(NotificationRecord).where(NotificationRecord.match_id.in_(match_ids))
     )
     await session.execute(
         delete(ContactRequestRecord).where(
-            ContactRequestRecord.match_id.in_(invalid_match_ids),
+            ContactRequestRecord.match_id.in_(match_ids),
             ContactRequestRecord.status != ContactRequestStatus.ACCEPTED,
         )
     )
+    await publish_match_removals(session, condition)
 
 
 async def _find_matches(session: AsyncSession, report: MatchableReport) -> list[MatchResult]:

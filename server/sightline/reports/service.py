@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ARRAY, Uuid, and_, any_, bindparam, delete, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +11,12 @@ from sightline.errors import ApiError, ErrorCode
 from sightline.idempotency import find_created_id
 from sightline.locks import lock_user
 from sightline.matches.locks import lock_matching
-from sightline.matches.matching import SELECT_MATCHABLE_REPORTS, create_matches, recompute_matches
+from sightline.matches.matching import (
+    SELECT_MATCHABLE_REPORTS,
+    create_matches,
+    publish_match_removals,
+    recompute_matches,
+)
 from sightline.matches.rules import MatchableReport
 from sightline.models import RateLimitKind, ReportRecord
 from sightline.rate_limits import consume_daily_limit
@@ -25,6 +30,7 @@ from sightline.reports.queries import build_new_report, get_own_report
 from sightline.reports.rules import EDIT_WINDOW, convert_to_local_time, generate_case_number
 from sightline.reports.schemas import Report, ReportCreate, ReportUpdate
 from sightline.rows import fetch_row
+from sightline.visibility import MATCH_SIDES
 
 INSERT_REPORT = (
     insert(ReportRecord)
@@ -58,8 +64,8 @@ async def create_report(
     report = _build_matchable_report(values)
     await lock_matching(session, [report])
     values["case_number"] = await _insert_with_case_number(session, values)
-    match_count = await create_matches(session, report, now=now)
-    return build_new_report(values, match_count=match_count, now=now)
+    matched_report_ids = await create_matches(session, report, now=now)
+    return build_new_report(values, match_count=len(matched_report_ids), now=now)
 
 
 async def find_created_report(
@@ -109,15 +115,23 @@ async def close_appeal(
 
 async def delete_report(session: AsyncSession, *, owner_id: UUID, report_id: UUID) -> None:
     stored = await _load_for_update(session, owner_id=owner_id, report_id=report_id)
-    await lock_matching(session, [_build_matchable_report(stored)])
-    await session.execute(delete(ReportRecord).where(ReportRecord.id == report_id))
+    await _delete_reports(session, [_build_matchable_report(stored)])
 
 
 async def delete_own_reports(session: AsyncSession, *, owner_id: UUID) -> None:
     await lock_user(session, user_id=owner_id)
     rows = await session.execute(SELECT_MATCHABLE_REPORTS.where(ReportRecord.owner_id == owner_id))
-    await lock_matching(session, (MatchableReport(*row) for row in rows))
-    await session.execute(delete(ReportRecord).where(ReportRecord.owner_id == owner_id))
+    await _delete_reports(session, [MatchableReport(*row) for row in rows])
+
+
+async def _delete_reports(session: AsyncSession, reports: list[MatchableReport]) -> None:
+    any_report_id = any_(literal([report.id for report in reports], ARRAY(Uuid())))
+    await lock_matching(session, reports)
+    await publish_match_removals(
+        session,
+        and_(MATCH_SIDES.c.report_id == any_report_id, MATCH_SIDES.c.invalidated_at.is_(None)),
+    )
+    await session.execute(delete(ReportRecord).where(ReportRecord.id == any_report_id))
 
 
 async def _load_for_update(

@@ -34,6 +34,27 @@ async def test_match_event_does_not_reach_other_users(
     assert await socket.receive_event() == DISCONNECT
 
 
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("PATCH", "/reports/{id}", {"vehicleType": "van"}),
+        ("DELETE", "/reports/{id}", None),
+        ("DELETE", "/users/me", None),
+    ],
+)
+async def test_removed_match_sends_an_event_without_a_notification(
+    connect_socket, first_client, second_client, method, path, body
+):
+    socket = await connect_socket(first_client)
+    await create_report(first_client)
+    report = await create_report(second_client)
+    _, data = await socket.receive_event()
+
+    await second_client.request(method, path.format(id=report["id"]), json=body)
+
+    assert await socket.receive_event() == ("match", data | {"notificationId": None})
+
+
 @pytest.mark.parametrize("token", [None, "", "not-a-token", 42])
 async def test_socket_without_a_valid_token_is_refused(server_url, token):
     with pytest.raises(socketio.exceptions.ConnectionError):
