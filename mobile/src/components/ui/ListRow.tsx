@@ -12,6 +12,8 @@ import type { IconName } from '../../types/iconName';
 export interface ListRowProps {
   icon: IconName;
   tone?: Tone;
+  /** An image that fills its parent. It covers the icon once it has loaded. */
+  thumbnail?: ReactNode;
   title: string;
   subtitle?: string;
   subtitleLineCount?: number;
@@ -24,6 +26,7 @@ export interface ListRowProps {
 export function ListRow({
   icon,
   tone,
+  thumbnail,
   title,
   subtitle,
   subtitleLineCount,
@@ -33,7 +36,10 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const content = (
     <>
-      <IconCircle icon={icon} tone={tone} />
+      <View style={styles.leading}>
+        <IconCircle icon={icon} tone={tone} />
+        {thumbnail}
+      </View>
       <View style={styles.text}>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
@@ -60,5 +66,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 60 },
+  leading: { overflow: 'hidden', borderRadius: spacing.sm },
   text: { flex: 1, paddingVertical: spacing.sm + 2 },
 });

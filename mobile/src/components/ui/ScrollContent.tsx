@@ -23,6 +23,7 @@ export function ScrollContent({ ref, style, children, onRefresh }: ScrollContent
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      tabIndex={0}
       bottomOffset={FOOTER_HEIGHT + 2 * typography.body.lineHeight * fontScale}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
