@@ -138,7 +138,7 @@ describe('after stopping', () => {
     await dictateAndStop();
     jest.setSystemTime(Date.now() + 120_000);
 
-    await pressButton('Start a report with it');
+    await pressButton('Start a report');
 
     expect(await screen.findByDisplayValue(TRANSCRIPT)).toBeOnTheScreen();
     expect(getDraftValues()).toMatchObject({ occurredAt: '2027-01-09T12:00:00+01:00', voiceNoteIds: [] });
@@ -149,7 +149,7 @@ describe('after stopping', () => {
     await dictateAndStop();
 
     fireEvent.press(screen.getByRole('switch', { name: 'Attach the recording too' }));
-    await pressButton('Start a report with it');
+    await pressButton('Start a report');
 
     expect(getDraftValues().voiceNoteIds).toEqual([listNotes()[0].id]);
   });
@@ -217,7 +217,7 @@ describe('without on-device recognition', () => {
     await openFromHome();
     await dictateAndStop();
 
-    await pressButton('Start a report with it');
+    await pressButton('Start a report');
 
     expect(getDraftValues().voiceNoteIds).toEqual([listNotes()[0].id]);
   });

@@ -19,7 +19,10 @@ export function AttachTargetCard({ target, onPress }: { target: AttachTarget; on
   const { caseNumber, occurredAt, description, vehicleType, restriction } = target;
   return (
     <Card onPress={restriction ? undefined : onPress} style={styles.row}>
-      <IconCircle icon={vehicleIcons[vehicleType ?? 'other']} tone={restriction ? 'neutral' : 'primary'} />
+      <IconCircle
+        icon={vehicleType ? vehicleIcons[vehicleType] : 'create'}
+        tone={restriction ? 'neutral' : 'primary'}
+      />
       <View style={styles.text}>
         <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {caseNumber ?? t('drafts.draft')}

@@ -39,7 +39,7 @@ export const dictate = {
     'In einer Meldung wird die Aufnahme so verschlüsselt, dass nur dieses Handy sie abspielen kann.',
   reportIsFull: 'Diese Meldung hat schon 3 Sprachnotizen.',
   insertTranscript: 'In Beschreibung einfügen',
-  startReport: 'Meldung damit beginnen',
+  startReport: 'Meldung beginnen',
   keepForLater: 'Für später behalten',
   failures: {
     permission_denied: {

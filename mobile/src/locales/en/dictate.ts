@@ -33,7 +33,7 @@ export const dictate = {
   audioOnlyUploadNotice: 'In a report, the recording is encrypted so that only this phone can play it.',
   reportIsFull: 'This report already has 3 voice notes.',
   insertTranscript: 'Insert into description',
-  startReport: 'Start a report with it',
+  startReport: 'Start a report',
   keepForLater: 'Keep for later',
   failures: {
     permission_denied: {
