@@ -11,7 +11,6 @@ export interface DecryptedRecording {
   /** A temporary file, which the caller deletes. */
   path: FilePath;
   format: AudioFormat;
-  mimeType: string;
 }
 
 /** Rejects with `UnreadableRecordingError` if this device cannot decrypt `attachment`. */
@@ -32,7 +31,7 @@ export async function downloadVoiceRecording(
     const { bytes, format } = await decryptAudio(cryptography, await files.readBytes(blobPath), key);
     const path = account.storage.getCachePath(`${baseName}.${format}`);
     await files.writeFile(path, bytes);
-    return { path, format, mimeType: MIME_TYPES[format] };
+    return { path, format };
   } finally {
     await files.deleteFile(blobPath);
   }

@@ -63,6 +63,6 @@ test('deleting a local note leaves its attachment readable', async () => {
   await deleteVoiceNote(account, 'note-1');
 
   await expect(downloadVoiceRecording(account, records[0].attachment)).resolves.toMatchObject({
-    mimeType: 'audio/mp4',
+    format: 'm4a',
   });
 });
