@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useUploadProgress } from './mediaUploads';
+import { useAccount } from './useAccount';
 import { useIsOnline } from './useIsOnline';
-import type { Draft } from '../stores/drafts';
+import type { Draft, DraftStatus } from '../stores/drafts';
 import type { MediaUpload } from '../stores/mediaUploads';
 import type { Tone } from '../styles/colors';
 import type { IconName } from '../types/iconName';
@@ -23,7 +25,7 @@ export const statusAppearances = {
 
 type StatusName = keyof typeof statusAppearances;
 
-function getDraftStatusName({ status, errorCode }: Draft, isOnline: boolean): StatusName {
+function getDraftStatusName(status: DraftStatus, errorCode: Draft['errorCode'], isOnline: boolean): StatusName {
   if (status === 'unfinished') {
     return 'unfinished';
   }
@@ -42,7 +44,14 @@ function getDraftStatusName({ status, errorCode }: Draft, isOnline: boolean): St
 /** Describes why `draft` has no case number yet. */
 export function useDraftStatus(draft: Draft): StatusAppearance & { label: string; explanation: string } {
   const { t } = useTranslation();
-  const name = getDraftStatusName(draft, useIsOnline());
+  // Only the first draft of the queue is sent, and its failure holds up the others too.
+  const queueErrorCode = useStore(
+    useAccount().drafts,
+    (drafts) =>
+      Object.values(drafts).find(({ status, errorCode }) => status === 'pending_upload' && errorCode)?.errorCode ??
+      null,
+  );
+  const name = getDraftStatusName(draft.status, queueErrorCode, useIsOnline());
   const reason = t([`errors.${draft.errorCode ?? 'unexpected'}`, 'errors.unexpected']);
   return {
     ...statusAppearances[name],

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ReportForm, useReportForm } from './reportForm';
@@ -26,9 +26,12 @@ export function useEditForm(report: Report): EditForm {
   const { showSuccess } = useToast();
   const [initialValues] = useState(() => createEditValues(account, report));
   const form = useReportForm(initialValues, initialValues.occurredAt);
+  const earlierValues = useRef([initialValues]);
 
   const saveMutation = useMutation({
-    mutationFn: (values: ReportFormValues) => saveReportEdit(account, { report, initialValues, values }),
+    mutationFn: (values: ReportFormValues) =>
+      saveReportEdit(account, { report, earlierValues: earlierValues.current, values }),
+    onError: (_error, values) => earlierValues.current.push(structuredClone(values)),
     onSuccess() {
       void account.uploadQueue.processQueue();
       showSuccess(t('reportForm.changesSaved'));

@@ -23,7 +23,8 @@ export function useFormVoiceNotes(report: Report | undefined): FormVoiceNotes {
   const addedIds = useWatch({ control, name: 'voiceNoteIds' });
   const voiceUploads = uploads.filter((upload) => upload.kind === 'voice');
   const queuedIds = voiceUploads.map(({ voiceNoteId }) => voiceNoteId);
-  const noteIds = [...queuedIds, ...addedIds].filter((id) => id in notesById);
+  // Saving queues the added notes just before the form closes.
+  const noteIds = [...new Set([...queuedIds, ...addedIds])].filter((id) => id in notesById);
 
   function setNoteIds(nextIds: string[]): void {
     const removedUpload = voiceUploads.find(

@@ -48,6 +48,7 @@ export function useZoomGesture(
     .onEnd(() => animateTransform(transform.get()));
 
   const pan = Gesture.Pan()
+    .averageTouches(true)
     .onStart(() => isSwiping.set(transform.get().scale === 1))
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = transform.get();

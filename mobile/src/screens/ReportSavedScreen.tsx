@@ -20,13 +20,10 @@ export function ReportSavedScreen({ route }: StaticScreenProps<{ draftId: string
   const { t } = useTranslation();
   const navigation = useNavigation();
   const report = useUploadedReport(draftId);
+  const params = report ? { reportId: report.id } : { draftId };
 
   function openDetail(): void {
-    navigation.dispatch(
-      report
-        ? StackActions.replace('ReportDetail', { reportId: report.id })
-        : StackActions.replace('DraftDetail', { draftId }),
-    );
+    navigation.dispatch(StackActions.replace(report ? 'ReportDetail' : 'DraftDetail', params));
   }
 
   return (
@@ -38,17 +35,17 @@ export function ReportSavedScreen({ route }: StaticScreenProps<{ draftId: string
           <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.5}>
             {t('drafts.savedTitle')}
           </Text>
-          <Text color="textSecondary" align="center">
-            {t('drafts.matchPromise')}
-          </Text>
         </View>
         <CaseNumberCard draftId={draftId} />
-        <Notice
-          icon="alert-circle"
-          tone="warning"
-          title={t('drafts.policeTitle')}
-          message={t('drafts.policeMessage')}
-        />
+        <Notice icon="alert-circle" tone="warning" title={t('drafts.policeTitle')} message={t('drafts.policeMessage')}>
+          <Button
+            isCompact
+            variant="surface"
+            label={t('report.export')}
+            onPress={() => navigation.navigate('ReportExport', params)}
+          />
+        </Notice>
+        <Notice icon="link" message={t('drafts.matchPromise')} />
       </ScrollContent>
       <ScreenFooter>
         <Button label={t('drafts.viewReport')} onPress={openDetail} />

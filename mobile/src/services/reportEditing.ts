@@ -30,13 +30,13 @@ export function createEditValues(account: AccountData, report: Report): ReportFo
 
 interface ReportEdit {
   report: Report;
-  /** The values that the form was opened with. A field that another phone has changed since is not overwritten. */
-  initialValues: ReportFormValues;
+  /** The values that the form was opened with, then those of each failed save, whose request may have arrived. */
+  earlierValues: readonly ReportFormValues[];
   values: ReportFormValues;
 }
 
-async function sendChangedFields(account: AccountData, { report, initialValues, values }: ReportEdit): Promise<Report> {
-  const body = createUpdateBody(initialValues, values);
+async function sendChangedFields(account: AccountData, { report, earlierValues, values }: ReportEdit): Promise<Report> {
+  const body = createUpdateBody(earlierValues, values);
   if (Object.keys(body).length === 0) {
     return report;
   }

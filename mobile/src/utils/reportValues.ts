@@ -69,13 +69,16 @@ export function createReportBody(values: ReportValues): Required<ReportCreate> {
   };
 }
 
-/** Holds only the fields in which `values` differs from `initialValues`. */
-export function createUpdateBody(initialValues: ReportFormValues, values: ReportFormValues): ReportUpdate {
-  const initialBody: Record<string, unknown> = createReportBody(initialValues);
-  if (initialValues.keepsUnknownPlate && !values.keepsUnknownPlate) {
-    // The unknown plate differs from any new one, and from none.
-    delete initialBody.plate;
-  }
-  const fields = Object.entries(createReportBody(values));
-  return Object.fromEntries(fields.filter(([name, value]) => value !== initialBody[name]));
+/** Holds only the fields that the user has changed, so a change from another phone is not overwritten. */
+export function createUpdateBody(earlierValues: readonly ReportFormValues[], values: ReportFormValues): ReportUpdate {
+  const earlierBodies = earlierValues.map(selectKnownFields);
+  const changedFields = Object.entries(selectKnownFields(values)).filter(([name, value]) =>
+    earlierBodies.some((body) => body[name] !== value),
+  );
+  return Object.fromEntries(changedFields);
+}
+
+function selectKnownFields(values: ReportFormValues): Record<string, unknown> {
+  const { plate, ...fields } = createReportBody(values);
+  return values.keepsUnknownPlate ? fields : { ...fields, plate };
 }

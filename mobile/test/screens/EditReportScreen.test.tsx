@@ -47,6 +47,19 @@ test('does not undo a change that another phone makes while the form is open', a
   expect(server.reports).toMatchObject([{ vehicleColour: 'red', seekWitnesses: true }]);
 });
 
+test('a change whose response was lost can still be undone', async () => {
+  const { server } = await openEditForm();
+  server.injectFault(/^PATCH/, faults.responseLost);
+  await userEvent.press(screen.getByRole('switch', { name: 'Seek witnesses' }));
+  await pressButton('Save changes');
+  server.clearFault();
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Seek witnesses' }));
+  await pressButton('Save changes');
+
+  expect(listUpdateBodies(server)).toEqual([{ seekWitnesses: true }, { seekWitnesses: false }]);
+});
+
 test('confirming the same minute in the picker changes nothing', async () => {
   const { server } = await openEditForm({ occurredAt: '2027-01-06T17:42:31+01:00' });
 
@@ -88,7 +101,7 @@ describe('the plate', () => {
   ])('from another phone can be %s', async (_name, text, expectedPlate) => {
     const { server } = await openEditForm({ hasPlate: true });
 
-    await pressButton('Change or remove');
+    await pressButton('Change plate');
     await enterText('Licence plate', text);
     await pressButton('Save changes');
 

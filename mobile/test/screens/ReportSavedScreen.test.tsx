@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { queueDraft } from '../support/drafts';
 import { getCurrentRoute } from '../support/renderApp';
 import { openNewReport, pressButton, saveWithDescription } from '../support/reportForm';
 
@@ -53,4 +54,15 @@ test('a 429 shows the daily limit and keeps the report pending', async () => {
 
   expect(await screen.findByText('Daily limit reached')).toBeOnTheScreen();
   expect(screen.getByText('pending')).toBeOnTheScreen();
+});
+
+test('a report that waits behind a limited one shows the daily limit too', async () => {
+  const { account, server } = await openNewReport();
+  server.injectFault(/^POST/, () => [429, { code: 'daily_limit_reached' }]);
+  await act(() => queueDraft(account, 'earlier-draft'));
+
+  await saveWithDescription();
+
+  expect(server.listRequests(/^POST/)).toMatchObject([{ idempotencyKey: 'earlier-draft' }]);
+  expect(await screen.findByText('Daily limit reached')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createFakeAdapters } from '@sightline/fakes';
 
-import { editDraft, listPhotoFiles, queueDraft, startAccount, storePhoto } from './drafts';
+import { editDraft, queueDraft, startAccount, storePhoto } from './drafts';
 import { createReportServer, faults } from './reportServer';
 import { discardDraft, reopenDraft, submitDraft } from '../../src/services/drafts';
 import { resetUpload } from '../../src/services/uploads/mediaUploads';

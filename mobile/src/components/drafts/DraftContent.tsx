@@ -11,6 +11,7 @@ import { spacing } from '../../styles/layout';
 import { createReportBody } from '../../utils/reportValues';
 import { PhotoGallery } from '../photos/PhotoGallery';
 import { IncidentCard } from '../reports/IncidentCard';
+import { ExpandableText } from '../ui/ExpandableText';
 import { Notice } from '../ui/Notice';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
@@ -38,7 +39,7 @@ export function DraftContent({ draft }: { draft: Draft }): ReactNode {
         plate={incident.plate}
         statusPill={incident.seekWitnesses && <Pill icon="megaphone" label={t('drafts.withAppeal')} />}
       >
-        <Text selectable>{incident.description}</Text>
+        <ExpandableText text={incident.description} />
         <PhotoGallery photos={draft.values.photos} />
         {notes.map((note) => (
           <NotePlayer key={note.id} player={player} note={note} />

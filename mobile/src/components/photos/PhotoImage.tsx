@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type ImageStyle, type StyleProp, StyleSheet } from 'react-native';
 
 import { usePhotoSource } from '../../hooks/photos';
@@ -27,19 +27,28 @@ export function PhotoImage({
 }: PhotoImageProps): ReactNode {
   const source = usePhotoSource(photo, size);
   const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleError(): void {
+    setHasFailed(true);
+    onError?.();
+  }
+
   return (
     <Image
-      // expo-image never retries, so the image is mounted again when the connection returns.
-      key={String(isOnline)}
+      // expo-image never retries, so a failed image is mounted again when the connection returns.
+      key={String(hasFailed && isOnline)}
       source={source}
       recyclingKey={photo.id}
       // The disk cache would outlive the session.
       cachePolicy="memory"
+      // Zooming in on a plate needs every pixel.
+      allowDownscaling={size !== 'full'}
       contentFit={size === 'full' ? 'contain' : 'cover'}
       accessibilityLabel=""
       style={style}
       onLoad={onLoad}
-      onError={onError}
+      onError={handleError}
     />
   );
 }

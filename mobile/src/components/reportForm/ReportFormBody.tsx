@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import { type FieldErrors, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -52,6 +52,7 @@ export function ReportFormBody({
   const vehicleRef = useRef<View>(null);
   const evidenceRef = useRef<View>(null);
   const timeAndLocationRef = useRef<View>(null);
+  const { isSubmitting } = useFormState();
   useFormInput(input, report);
 
   function scrollToFirstError(errors: FieldErrors<ReportFormValues>): void {
@@ -64,7 +65,7 @@ export function ReportFormBody({
 
   return (
     <>
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent ref={scrollRef} style={isSubmitting && styles.submitting}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <View ref={vehicleRef} collapsable={false}>
             <Card style={styles.vehicleCard}>
@@ -87,7 +88,7 @@ export function ReportFormBody({
       </ScrollContent>
       <ScreenFooter>
         <FieldError message={saveError} />
-        <SaveButton label={saveLabel} onValid={onSave} onInvalid={scrollToFirstError} />
+        <SaveButton label={saveLabel} isSubmitting={isSubmitting} onValid={onSave} onInvalid={scrollToFirstError} />
       </ScreenFooter>
     </>
   );
@@ -95,5 +96,7 @@ export function ReportFormBody({
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  // Input during a slow save would be lost when the form closes.
+  submitting: { pointerEvents: 'none' },
   vehicleCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

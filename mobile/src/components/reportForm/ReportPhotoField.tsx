@@ -20,8 +20,12 @@ export function ReportPhotoField({ formId, report }: ReportPhotoFieldProps): Rea
   const account = useAccount();
   const { control, getValues, setValue } = useReportFormContext();
   const { photos: uploadedPhotos, uploads, removeMedia } = useExistingMedia(report);
-  const queuedPhotos = uploads.filter((upload) => upload.kind === 'photo').map(({ photo }) => photo);
   const addedPhotos = useWatch({ control, name: 'photos' });
+  const isAdded = (photoId: string): boolean => addedPhotos.some(({ id }) => id === photoId);
+  // Saving queues the added photos just before the form closes.
+  const queuedPhotos = uploads.flatMap((upload) =>
+    upload.kind === 'photo' && !isAdded(upload.id) ? [upload.photo] : [],
+  );
   const [metadata, setMetadata] = useState<PhotoMetadata[]>([]);
 
   async function addPhoto(stagedPhoto: LocalPhoto): Promise<void> {
@@ -32,7 +36,7 @@ export function ReportPhotoField({ formId, report }: ReportPhotoFieldProps): Rea
 
   function removePhoto({ id }: AnyPhoto): void {
     setMetadata([]);
-    if (addedPhotos.some((photo) => photo.id === id)) {
+    if (isAdded(id)) {
       setValue(
         'photos',
         addedPhotos.filter((photo) => photo.id !== id),

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { type FieldErrors, useFormState } from 'react-hook-form';
+import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useIsImportingPhotos } from '../../hooks/photos';
@@ -10,15 +10,15 @@ import { Button } from '../ui/Button';
 
 interface SaveButtonProps {
   label: string;
+  isSubmitting: boolean;
   /** Must not reject. */
   onValid(values: ReportFormValues): Promise<unknown>;
   onInvalid(errors: FieldErrors<ReportFormValues>): void;
 }
 
-export function SaveButton({ label, onValid, onInvalid }: SaveButtonProps): ReactNode {
+export function SaveButton({ label, isSubmitting, onValid, onInvalid }: SaveButtonProps): ReactNode {
   const { haptics } = useAdapters();
-  const { control, handleSubmit } = useReportFormContext();
-  const { isSubmitting } = useFormState({ control });
+  const { handleSubmit } = useReportFormContext();
   const isImportingPhotos = useIsImportingPhotos();
   // The second tap of a double tap can arrive before the button has been disabled.
   const isHandlingPress = useRef(false);

@@ -14,15 +14,15 @@ export const reportForm = {
   platePlaceholder: 'Am besten gleich eintippen',
   optional: 'Optional',
   unknownPlateMessage: 'Es zählt weiterhin für Treffer.',
-  replacePlate: 'Ändern oder entfernen',
+  replacePlate: 'Ändern',
   emptyPlateHint: 'Bleibt das Feld leer, entfallen das Kennzeichen und die Treffer, die darauf beruhen.',
   keepPlate: 'Kennzeichen behalten',
   vehicle: 'Fahrzeug',
   vehicleType: 'Fahrzeugart',
   vehicleColour: 'Fahrzeugfarbe',
 
-  description: 'Was ist passiert?',
-  descriptionPlaceholder: 'Was hat die Person am Steuer getan, und wie hat dich das gefährdet?',
+  description: 'Was geschah?',
+  descriptionPlaceholder: 'Wie wurde gefahren, und wie hat dich das gefährdet?',
   descriptionTooShort: 'Beschreibe den Vorfall mit mindestens 10 Zeichen',
   descriptionTooLong: 'Kürze die Beschreibung auf 4.000 Zeichen',
   characterCount: '{{length, number}} / {{maxLength, number}}',
@@ -70,7 +70,7 @@ export const reportForm = {
   seekWitnessesHint: 'Leute in der Nähe sehen, was ungefähr wo passiert ist, aber nie, wer du bist.',
   appealExpired: 'Die 60 Tage dieses Aufrufs sind vorbei.',
   shareDescription: 'Mit Treffern teilen',
-  shareDescriptionHint: 'Wer eine passende Meldung hat, kann deine Beschreibung lesen.',
+  shareDescriptionHint: 'Wer eine passende Meldung hat, kann deinen Text lesen.',
   appealShowsDescription:
     'Solange du Zeugen suchst, können alle in der Nähe deine Beschreibung lesen, auch Treffer. Kennzeichen und Kontaktdaten darin werden verborgen.',
 };

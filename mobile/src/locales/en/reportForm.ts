@@ -14,7 +14,7 @@ export const reportForm = {
   platePlaceholder: 'Type it before you forget',
   optional: 'Optional',
   unknownPlateMessage: 'It still counts for matches.',
-  replacePlate: 'Change or remove',
+  replacePlate: 'Change plate',
   emptyPlateHint: 'Left empty, the plate is removed, along with the matches that rely on it.',
   keepPlate: 'Keep saved plate',
   vehicle: 'Vehicle',
@@ -70,7 +70,7 @@ export const reportForm = {
   seekWitnessesHint: 'People nearby see what happened and roughly where, never who you are.',
   appealExpired: 'This appeal has run for its 60 days.',
   shareDescription: 'Share with matches',
-  shareDescriptionHint: 'People whose report matches yours can read your description.',
+  shareDescriptionHint: 'Matching reporters can read what you wrote.',
   appealShowsDescription:
     'While you seek witnesses, anyone nearby can read your description, including matches. Plates and contact details in it are hidden.',
 };
