@@ -43,8 +43,7 @@ test("a deleted report disappears from the other owner's matches and appeals", a
   await otherUser.page.getByRole('tab', { name: 'Appeals' }).click();
   await expect(otherUser.page.getByText('1 appeal nearby')).toBeVisible();
   await otherUser.page.getByRole('tab', { name: 'Home' }).click();
-  await otherUser.page.getByRole('button', { name: otherReport.caseNumber }).click();
-  await expect(otherUser.page.getByRole('button', { name: 'Same plate' })).toBeVisible();
+  await expect(otherUser.page.getByText('1 match')).toBeVisible();
 
   await user.page.getByRole('button', { name: report.caseNumber }).click();
   await user.page.getByRole('button', { name: 'More actions' }).click();
@@ -52,6 +51,7 @@ test("a deleted report disappears from the other owner's matches and appeals", a
   const confirmation = user.page.getByRole('dialog', { name: 'Delete this report?' });
   await confirmation.getByRole('button', { name: 'Delete report' }).click();
 
+  await otherUser.page.getByRole('button', { name: otherReport.caseNumber }).click();
   await expect(otherUser.page.getByText('No matches yet')).toBeVisible();
   await otherUser.page.getByRole('button', { name: 'Back' }).click();
   await otherUser.page.getByRole('tab', { name: 'Appeals' }).click();

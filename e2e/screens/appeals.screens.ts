@@ -28,7 +28,7 @@ test('appeals on the map, and answering one', async ({ user, createAccount, posi
   const { page } = user;
   const reporter = await createAccount();
   for (const [index, [northM, eastM, vehicleColour, vehicleType, description]] of INCIDENTS.entries()) {
-    const occurredAt = new Date(Date.now() - (index * 20 + 0.2) * HOUR_MS).toISOString();
+    const occurredAt = new Date(Date.now() - index * 20 * HOUR_MS).toISOString();
     const place = offsetPosition(position, { northM, eastM });
     await reporter.createReport({ ...place, occurredAt, vehicleColour, vehicleType, description, seekWitnesses: true });
   }

@@ -7,6 +7,9 @@ import { buildAppeal } from '../support/people';
 import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 
+// On Android it wraps the list in a RefreshControl, whose Jest mock does not render its children.
+jest.mock('@gorhom/bottom-sheet/src/components/bottomSheetRefreshControl', () => 'BottomSheetRefreshControl');
+
 const HAMBURG = { lat: 53.5512, lng: 9.9937 };
 const hamburgAppeal = buildAppeal({ id: 'hamburg', cellLat: 53.55, cellLng: 9.99, description: 'In Hamburg.' });
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { AppealSearch } from '../../hooks/useAppealSearch';
@@ -12,6 +12,28 @@ import { countAppealsByCell } from '../../utils/appealMap';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
+/** In dp at the default text size. On a narrower screen, a labelled button would cover the map's attribution. */
+const MIN_WIDTH_FOR_LABEL = 340;
+
+function MyStatementsButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const buttonProps = {
+    variant: 'surface',
+    icon: 'eye',
+    label: t('offers.own.listTitle'),
+    style: styles.floating,
+    onPress: () => navigation.navigate('MyStatements'),
+  } as const;
+  return width / fontScale < MIN_WIDTH_FOR_LABEL ? (
+    <IconButton {...buttonProps} />
+  ) : (
+    <Button isCompact {...buttonProps} />
+  );
+}
+
 interface AppealMapProps {
   search: AppealSearch;
   /** The height of the collapsed sheet. */
@@ -21,7 +43,6 @@ interface AppealMapProps {
 
 export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { MapView } = useAdapters();
@@ -62,14 +83,7 @@ export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps):
         )}
       </View>
       <View style={[styles.controls, { bottom: bottomInset + spacing.lg }]}>
-        <Button
-          isCompact
-          variant="surface"
-          icon="eye"
-          label={t('offers.own.listTitle')}
-          style={styles.floating}
-          onPress={() => navigation.navigate('MyStatements')}
-        />
+        <MyStatementsButton />
         <IconButton
           variant="surface"
           icon={search.source === 'device' ? 'navigate' : 'navigate-outline'}

@@ -32,18 +32,19 @@ export function ContactRequestCard({ request, children, onPress }: ContactReques
   const { formatDay } = useTimeFormatter();
   const state = getContactState(request);
   const isOpen = request.status === 'pending' || request.status === 'declined';
-  const subject = request.caseNumber ?? t('contacts.subjects.appeal_reporter');
+  const day = formatDay(toPhoneTimestamp(request.createdAt));
+  const daysLeft = t('contacts.daysLeft', { count: countDaysUntil(request.expiresAt) });
   return (
     <TitledCard
       icon="chatbubbles"
       tone={statePills[state].tone}
       title={t(`contacts.parties.${request.direction}.${request.otherParty}`)}
-      subtitle={`${subject} · ${formatDay(toPhoneTimestamp(request.createdAt))}`}
+      subtitle={isOpen ? `${day} · ${daysLeft}` : day}
       onPress={onPress}
     >
       <WrapRow>
         <Pill label={t(`contacts.states.${state}`)} {...statePills[state]} />
-        {isOpen && <Pill label={t('contacts.daysLeft', { count: countDaysUntil(request.expiresAt) })} />}
+        <Pill label={request.caseNumber ?? t('contacts.subjects.appeal_reporter')} />
       </WrapRow>
       {children}
     </TitledCard>
