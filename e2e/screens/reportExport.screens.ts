@@ -23,7 +23,7 @@ test('export of a report', async ({ user, page, createAccount, photos, plate, t 
   await captureScreen(page, 'export-details');
 
   await page.getByRole('button', { name: t('reportExport.link.create') }).click();
-  await expect(page.getByText(t('reportExport.link.active'))).toBeVisible();
+  await expect(page.getByText(t('reportExport.link.copied'))).toBeVisible();
   await setAirplaneMode(page, true);
   await page.getByRole('button', { name: t('reportExport.sharePdf') }).click();
   await expect(page.getByText(t('reportExport.offline'))).toBeVisible();

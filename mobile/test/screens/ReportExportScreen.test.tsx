@@ -52,7 +52,7 @@ test('a section that cannot be loaded gives an error instead of an incomplete PD
 
   await pressButton('Share PDF');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/You're offline/);
+  expect(await screen.findByText(/You're offline\. Try again later/)).toBeOnTheScreen();
   expect(adapters.documents.printedHtml).toEqual([]);
 });
 

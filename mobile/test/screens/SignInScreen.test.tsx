@@ -57,10 +57,10 @@ test('the sixth digit signs in', async () => {
   expect(await adapters.secureStore.getItem(TOKEN_KEY)).toBe('new-token');
 });
 
-test('white space around the address is not sent', async () => {
+test('white space and invisible characters around the address are not sent', async () => {
   await openSignIn();
 
-  await submitEmail(' Rider@Example.ORG ');
+  await submitEmail(' Rider@Example.ORG\u200B ');
 
   await screen.findByText('Check your e-mail');
   expect(listRequestBodies('/auth/code')).toEqual([{ email: 'Rider@Example.ORG' }]);

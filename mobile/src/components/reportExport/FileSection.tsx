@@ -7,6 +7,7 @@ import type { VoiceNote } from '../../stores/voiceNotes';
 import type { VoiceAttachment } from '../../types/api';
 import type { ExportSource } from '../../types/reportExport';
 import { formatDuration } from '../../utils/duration';
+import { PhotoImage } from '../photos/PhotoImage';
 import { Footnote } from '../ui/Footnote';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -29,6 +30,7 @@ export function FileSection({ source }: { source: ExportSource }): ReactNode {
             icon="image"
             title={t('reportExport.files.photo', { number: index + 1 })}
             subtitle={t('reportExport.files.exhibit', { number: index + 1 })}
+            thumbnail={<PhotoImage photo={photo} />}
             onShare={() => sharePhoto(photo, index)}
           />
         ))}

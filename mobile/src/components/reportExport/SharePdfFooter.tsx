@@ -1,15 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useExportActions } from '../../hooks/reportExport';
 import { useSharing } from '../../hooks/useSharing';
-import { getErrorMessage, hasErrorCode } from '../../services/apiError';
+import { useToast } from '../../hooks/useToast';
+import { hasErrorCode } from '../../services/apiError';
 import type { ExportOptions, ExportSource } from '../../types/reportExport';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
-import { FieldError } from '../ui/FieldError';
 import { ScreenFooter } from '../ui/ScreenFooter';
 
 export function SharePdfFooter({ source }: { source: ExportSource }): ReactNode {
@@ -17,14 +17,13 @@ export function SharePdfFooter({ source }: { source: ExportSource }): ReactNode 
   const { control, handleSubmit, resetDefaultValues } = useFormContext<ExportOptions>();
   const { dirtyFields } = useFormState({ control });
   const { sharePdf } = useExportActions(source);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { showFailure, showError } = useToast();
   const { isPending, isBlocked, startSharing } = useSharing((error) =>
-    setErrorMessage(hasErrorCode(error, 'network') ? t('reportExport.offline') : getErrorMessage(error, t)),
+    hasErrorCode(error, 'network') ? showFailure(t('reportExport.offline')) : showError(error),
   );
 
   const submitForm = handleSubmit((options) => {
     Keyboard.dismiss();
-    setErrorMessage(undefined);
     startSharing(async () => {
       await sharePdf(options);
       resetDefaultValues(options);
@@ -33,7 +32,6 @@ export function SharePdfFooter({ source }: { source: ExportSource }): ReactNode 
 
   return (
     <ScreenFooter>
-      <FieldError message={errorMessage} />
       <Button
         icon="share-outline"
         label={t('reportExport.sharePdf')}

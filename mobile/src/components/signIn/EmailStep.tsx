@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useRequestSignInCode } from '../../hooks/signIn';
 import { getErrorMessage } from '../../services/apiError';
+import { isValidContactDetail, normalizeContactDetail } from '../../utils/contactDetails';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
-
-const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 interface EmailStepProps {
   initialEmail: string;
@@ -19,12 +18,13 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
   const codeRequest = useRequestSignInCode();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { email: initialEmail } });
 
-  const requestCode = handleSubmit(({ email }) => {
+  const requestCode = handleSubmit((values) => {
     if (codeRequest.isPending) {
       return;
     }
-    codeRequest.mutate(email.trim(), {
-      onSuccess: () => onCodeSent(email.trim()),
+    const email = normalizeContactDetail(values.email);
+    codeRequest.mutate(email, {
+      onSuccess: () => onCodeSent(email),
       onError: (error) => setError('email', { message: getErrorMessage(error, t) }),
     });
   });
@@ -34,7 +34,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
       <FormTextField
         control={control}
         name="email"
-        rules={{ validate: (email) => EMAIL_PATTERN.test(email.trim()) || t('errors.invalid_email') }}
+        rules={{ validate: (email) => isValidContactDetail('email', email) || t('errors.invalid_email') }}
         label={t('signIn.emailLabel')}
         placeholder={t('signIn.emailPlaceholder')}
         inputMode="email"

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ListRow } from './ListRow';
 import { spacing } from '../../styles/layout';
 import type { IconName } from '../../types/iconName';
+
+const MIN_TEXT_WIDTH = 150;
 
 interface ControlRowProps {
   icon: IconName;
@@ -14,9 +16,10 @@ interface ControlRowProps {
 
 /** A row with a wide control, which moves below the text when there is no room beside it. */
 export function ControlRow({ children, ...rowProps }: ControlRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="group" aria-label={rowProps.title} style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <ListRow {...rowProps} />
       </View>
       <View style={styles.control}>{children}</View>
@@ -32,6 +35,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: 156 },
+  text: { flexGrow: 1, flexShrink: 1 },
   control: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -8,7 +8,7 @@ import { useSharing } from '../../hooks/useSharing';
 import { useToast } from '../../hooks/useToast';
 import { useColors } from '../../styles/theme';
 
-interface ShareRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
+interface ShareRowProps extends Pick<ListRowProps, 'icon' | 'thumbnail' | 'title' | 'subtitle'> {
   /** Prepares a file and opens the share sheet. A rejection is shown as a toast. */
   onShare(): Promise<void>;
 }

@@ -5,8 +5,8 @@ export const onboarding = {
       message: 'Notiere das Kennzeichen, mach Fotos oder sag einfach, was passiert ist. Das geht auch offline.',
     },
     match: {
-      title: 'Wer hat es noch gesehen?',
-      message: 'Du erfährst, wenn andere dasselbe Fahrzeug melden, und kannst in der Nähe nach Zeugen suchen.',
+      title: 'Finde Zeugen',
+      message: 'Frag in der Nähe, wer es gesehen hat, und erfahre, wenn andere das Fahrzeug melden.',
     },
     anonymity: {
       title: 'Bleib anonym',

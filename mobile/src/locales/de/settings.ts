@@ -77,7 +77,7 @@ export const settings = {
     done: 'Konto gelöscht',
   },
   privacy: {
-    title: 'Was andere sehen können',
+    title: 'Was andere sehen',
     sections: { hidden: 'Das sehen andere nie', shared: 'Was sie wann sehen', stored: 'Wo deine Daten liegen' },
     topics: {
       identity: { title: 'Wer du bist', message: 'Weder deine Anmeldeadresse noch dein Pseudonym.' },
