@@ -22,6 +22,7 @@ export function MissingPlateCard(): ReactNode {
           <PlateInput
             ref={field.ref}
             value={field.value}
+            placeholder={t('reportExport.incident.platePlaceholder')}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
           />

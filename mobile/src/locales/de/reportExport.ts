@@ -22,7 +22,8 @@ export const reportExport = {
   },
   incident: {
     section: 'Mehr zum Vorfall',
-    plateMissing: 'Das Kennzeichen ist auf einem anderen Handy gespeichert. Gib es fürs PDF noch einmal ein.',
+    plateMissing: 'Das Kennzeichen ist auf einem anderen Handy gespeichert. Ohne Eingabe bleibt im PDF eine Lücke.',
+    platePlaceholder: 'Noch einmal eingeben',
     landmark: 'Straße oder Ortsangabe',
     landmarkPlaceholder: 'Hauptstraße, an der Brücke',
     driver: 'Wer saß am Steuer?',

@@ -22,7 +22,8 @@ export const reportExport = {
   },
   incident: {
     section: 'More about the incident',
-    plateMissing: 'The plate is saved on another phone. Type it again to print it.',
+    plateMissing: 'The plate is saved on another phone. Left empty, it prints as a line to fill in.',
+    platePlaceholder: 'Type it again',
     landmark: 'Street or landmark',
     landmarkPlaceholder: 'High Street, by the bridge',
     driver: 'Description of the driver',
