@@ -44,6 +44,7 @@ export function PlateField({ autoFocus }: { autoFocus?: boolean }): ReactNode {
       <PlateInput
         ref={ref}
         value={value}
+        placeholder={t('reportForm.platePlaceholder')}
         error={fieldState.error?.message}
         autoFocus={autoFocus}
         onChangeText={onChange}

@@ -13,6 +13,7 @@ import { WrapRow } from '../ui/WrapRow';
 interface PlateInputProps {
   ref?: Ref<TextInput>;
   value: string;
+  placeholder?: string;
   error?: string;
   autoFocus?: boolean;
   onChangeText(text: string): void;
@@ -37,7 +38,6 @@ export function PlateInput({ error, ...inputProps }: PlateInputProps): ReactNode
         <View style={styles.band} />
         <TextInput
           aria-label={t('reportForm.plate')}
-          placeholder={t('reportForm.platePlaceholder')}
           placeholderTextColor={lightColors.textSecondary}
           cursorColor={fixedColors.brand}
           autoCapitalize="characters"
