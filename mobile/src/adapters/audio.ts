@@ -51,6 +51,6 @@ export interface AudioPlayer {
 export type AudioFormat = 'wav' | 'm4a' | 'mp3';
 
 export interface AudioCompressor {
-  /** Writes a temporary 64 kbit/s mono file and leaves the source unchanged. Rejects on failure. */
+  /** Writes a temporary mono file of at most 64 kbit/s and leaves the source unchanged. Rejects on failure. */
   compressWav(sourceUri: string): Promise<{ uri: string; format: AudioFormat }>;
 }

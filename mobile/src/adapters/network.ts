@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../types/unsubscribe';
 import type { FilePath } from './storage';
+import type { Unsubscribe } from '../types/unsubscribe';
 
 export interface NetworkMonitor {
   /** Calls `listener` with the current state, and again on each change. */

@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     minHeight: sizes.mainAction,
     paddingHorizontal: spacing.lg + spacing.xs,
     paddingVertical: spacing.xs,
