@@ -31,7 +31,9 @@ UNAVAILABILITY_ERRORS = (DatabaseUnavailableError, PoolTimeoutError)
 async def open_connection(database_url: str) -> asyncpg.Connection:
     # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
     try:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings={"timezone": "UTC"}
+        )
     except (OSError, asyncpg.PostgresError) as error:
         raise DatabaseUnavailableError(repr(error)) from error
 

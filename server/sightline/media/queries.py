@@ -1,73 +1,50 @@
-"""Loads the media of many reports or offers in one statement, in upload order."""
+"""Loads the media of many reports or offers at once, in upload order."""
 
 from collections.abc import Sequence
-from typing import TypeVar
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import ARRAY, ColumnElement, Label, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sightline.media.schemas import Photo, VoiceAttachment
+from sightline.media.schemas import VoiceAttachment
 from sightline.models import PhotoRecord, VoiceAttachmentRecord
-from sightline.pagination import AnySelect
 from sightline.rows import convert_to_dicts
-from sightline.schemas import Schema
 
-SchemaT = TypeVar("SchemaT", bound=Schema)
-
-ANY_PARENT_ID = any_(bindparam("parent_ids", type_=ARRAY(Uuid())))
-
-SELECT_PHOTOS = select(
-    PhotoRecord.id,
-    PhotoRecord.width,
-    PhotoRecord.height,
-    PhotoRecord.sha256,
-    PhotoRecord.created_at,
-).order_by(PhotoRecord.sequence)
-SELECT_REPORT_PHOTOS = SELECT_PHOTOS.add_columns(PhotoRecord.report_id.label("parent_id")).where(
-    PhotoRecord.report_id == ANY_PARENT_ID
+PHOTO_OBJECT = func.json_build_object(
+    *("id", PhotoRecord.id),
+    *("width", PhotoRecord.width),
+    *("height", PhotoRecord.height),
+    *("sha256", PhotoRecord.sha256),
+    *("created_at", PhotoRecord.created_at),
 )
-SELECT_OFFER_PHOTOS = SELECT_PHOTOS.add_columns(PhotoRecord.offer_id.label("parent_id")).where(
-    PhotoRecord.offer_id == ANY_PARENT_ID
-)
+
 SELECT_VOICE_ATTACHMENTS = (
     select(
         VoiceAttachmentRecord.id,
         VoiceAttachmentRecord.report_id,
-        VoiceAttachmentRecord.report_id.label("parent_id"),
         VoiceAttachmentRecord.enc_key_ref,
         VoiceAttachmentRecord.duration_sec,
         VoiceAttachmentRecord.transcript,
         VoiceAttachmentRecord.created_at,
     )
-    .where(VoiceAttachmentRecord.report_id == ANY_PARENT_ID)
+    .where(VoiceAttachmentRecord.report_id == any_(bindparam("report_ids", type_=ARRAY(Uuid()))))
     .order_by(VoiceAttachmentRecord.sequence)
 )
 
 
-async def list_report_photos(
-    session: AsyncSession, *, report_ids: Sequence[UUID]
-) -> dict[UUID, list[Photo]]:
-    return await _list_by_parent(session, SELECT_REPORT_PHOTOS, Photo, report_ids)
-
-
-async def list_offer_photos(
-    session: AsyncSession, *, offer_ids: Sequence[UUID]
-) -> dict[UUID, list[Photo]]:
-    return await _list_by_parent(session, SELECT_OFFER_PHOTOS, Photo, offer_ids)
+def select_photos(parent_condition: ColumnElement[bool]) -> Label[Any]:
+    """Return the column `photos`: a JSON array of the photos of one report or offer."""
+    photos = func.json_agg(PHOTO_OBJECT).aggregate_order_by(PhotoRecord.sequence)
+    photos_or_empty = func.coalesce(photos, func.json_build_array())
+    return select(photos_or_empty).where(parent_condition).label("photos")
 
 
 async def list_report_voice_attachments(
     session: AsyncSession, *, report_ids: Sequence[UUID]
 ) -> dict[UUID, list[VoiceAttachment]]:
-    return await _list_by_parent(session, SELECT_VOICE_ATTACHMENTS, VoiceAttachment, report_ids)
-
-
-async def _list_by_parent(
-    session: AsyncSession, statement: AnySelect, schema: type[SchemaT], parent_ids: Sequence[UUID]
-) -> dict[UUID, list[SchemaT]]:
-    items: dict[UUID, list[SchemaT]] = {parent_id: [] for parent_id in parent_ids}
-    result = await session.execute(statement, {"parent_ids": parent_ids})
+    attachments: dict[UUID, list[VoiceAttachment]] = {report_id: [] for report_id in report_ids}
+    result = await session.execute(SELECT_VOICE_ATTACHMENTS, {"report_ids": report_ids})
     for values in convert_to_dicts(result.all()):
-        items[values["parent_id"]].append(schema.model_validate(values))
-    return items
+        attachments[values["report_id"]].append(VoiceAttachment.model_validate(values))
+    return attachments

@@ -1,6 +1,5 @@
 """The witness's and the reporter's view of offers."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -8,12 +7,18 @@ from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
-from sightline.media.queries import SchemaT, list_offer_photos
-from sightline.models import ContactRequestRecord, OfferRecord, ReportRecord, TargetType
+from sightline.media.queries import select_photos
+from sightline.models import (
+    ContactRequestRecord,
+    OfferRecord,
+    PhotoRecord,
+    ReportRecord,
+    TargetType,
+)
 from sightline.offers.schemas import OwnOffer, OwnOfferPage, ReceivedOffer, ReceivedOfferPage
 from sightline.ownership import require_own_report
 from sightline.pagination import PageRequest, fetch_page, paginate
-from sightline.rows import AnyRow, convert_to_dicts, fetch_row
+from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import (
     IS_APPEAL_OPEN,
     IS_OFFER_VISIBLE_TO_REPORTER,
@@ -26,6 +31,7 @@ SELECT_OFFERS = select(
     OfferRecord.id,
     OfferRecord.status,
     OfferRecord.created_at,
+    select_photos(PhotoRecord.offer_id == OfferRecord.id),
     select_current_contact_request_id(ContactRequestRecord.offer_id == OfferRecord.id).label(
         "contact_request_id"
     ),
@@ -65,7 +71,7 @@ async def list_own_offers(
 ) -> OwnOfferPage:
     parameters = {"viewer_id": user_id, "now": now}
     rows, next_cursor = await fetch_page(session, SELECT_OWN_OFFER_PAGE, page, parameters)
-    offers = await _build_offers(session, OwnOffer, rows)
+    offers = [OwnOffer.model_validate(values) for values in convert_to_dicts(rows)]
     return OwnOfferPage(items=offers, next_cursor=next_cursor)
 
 
@@ -75,7 +81,7 @@ async def list_received_offers(
     await require_own_report(session, user_id=user_id, report_id=report_id)
     parameters = {"viewer_id": user_id, "now": now, "report_id": report_id}
     rows, next_cursor = await fetch_page(session, SELECT_RECEIVED_OFFER_PAGE, page, parameters)
-    offers = await _build_offers(session, ReceivedOffer, rows)
+    offers = [ReceivedOffer.model_validate(values) for values in convert_to_dicts(rows)]
     return ReceivedOfferPage(items=offers, next_cursor=next_cursor)
 
 
@@ -84,8 +90,7 @@ async def get_own_offer(
 ) -> OwnOffer:
     parameters = {"viewer_id": user_id, "now": now, "offer_id": offer_id}
     row = await fetch_row(session, SELECT_OWN_OFFER, parameters)
-    [offer] = await _build_offers(session, OwnOffer, [row])
-    return offer
+    return OwnOffer.model_validate(row._asdict())
 
 
 async def get_received_offer(
@@ -93,15 +98,4 @@ async def get_received_offer(
 ) -> ReceivedOffer:
     parameters = {"viewer_id": user_id, "now": now, "offer_id": offer_id}
     row = await fetch_row(session, SELECT_RECEIVED_OFFER, parameters)
-    [offer] = await _build_offers(session, ReceivedOffer, [row])
-    return offer
-
-
-async def _build_offers(
-    session: AsyncSession, schema: type[SchemaT], rows: Sequence[AnyRow]
-) -> list[SchemaT]:
-    photos = await list_offer_photos(session, offer_ids=[row.id for row in rows])
-    return [
-        schema.model_validate({**values, "photos": photos[values["id"]]})
-        for values in convert_to_dicts(rows)
-    ]
+    return ReceivedOffer.model_validate(row._asdict())

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import IO
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select, update
+from sqlalchemy import Uuid, bindparam, delete, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.blocking import is_user_blocked
@@ -40,6 +40,19 @@ from sightline.offers.schemas import OwnOffer, ReceivedOffer
 from sightline.rate_limits import consume_daily_limit
 from sightline.rows import fetch_row
 from sightline.visibility import IS_APPEAL_OPEN, IS_OFFER_VISIBLE_TO_REPORTER, is_blocked_by_viewer
+
+OFFER_ID = bindparam("id", type_=Uuid())
+SELECT_REPORTER = select(ReportRecord.owner_id).join(OfferRecord).where(OfferRecord.id == OFFER_ID)
+SELECT_REPORTER_OF_OWN_OFFER = SELECT_REPORTER.where(OfferRecord.witness_id == bindparam("user_id"))
+SELECT_REPORTER_OF_VISIBLE_OFFER = SELECT_REPORTER.where(IS_OFFER_VISIBLE_TO_REPORTER)
+DELETE_OFFER_DEPENDENTS = (
+    delete(PhotoRecord).where(PhotoRecord.offer_id == OFFER_ID),
+    delete(NotificationRecord).where(NotificationRecord.offer_id == OFFER_ID),
+    delete(ContactRequestRecord).where(
+        ContactRequestRecord.offer_id == OFFER_ID,
+        ContactRequestRecord.status != ContactRequestStatus.ACCEPTED,
+    ),
+)
 
 
 async def create_offer(
@@ -91,22 +104,18 @@ async def withdraw_offer(
 ) -> OwnOffer:
     """Erase the offer's content. Its row stays, because it counts as the witness's one offer."""
     async with database.begin() as session:
-        offer = await get_own_offer(session, user_id=user_id, offer_id=offer_id, now=now)
-        await _lock_witness_and_reporter(session, witness_id=user_id, report_id=offer.appeal.id)
+        offer = await fetch_row(
+            session, SELECT_REPORTER_OF_OWN_OFFER, {"id": offer_id, "user_id": user_id}
+        )
+        await lock_users(session, user_ids=[user_id, offer.owner_id])
         await _publish_change_to_reporter(session, offer_id=offer_id)
         await session.execute(
             update(OfferRecord)
             .filter_by(id=offer_id)
             .values(status=OfferStatus.WITHDRAWN, statement=None, masked_statement=None)
         )
-        await session.execute(delete(PhotoRecord).filter_by(offer_id=offer_id))
-        await session.execute(delete(NotificationRecord).filter_by(offer_id=offer_id))
-        await session.execute(
-            delete(ContactRequestRecord).where(
-                ContactRequestRecord.offer_id == offer_id,
-                ContactRequestRecord.status != ContactRequestStatus.ACCEPTED,
-            )
-        )
+        for statement in DELETE_OFFER_DEPENDENTS:
+            await session.execute(statement, {"id": offer_id})
         withdrawn_offer = await get_own_offer(session, user_id=user_id, offer_id=offer_id, now=now)
     await delete_unreferenced_files(database, media_store)
     return withdrawn_offer
@@ -183,10 +192,6 @@ async def _deliver_offer(session: AsyncSession, offer: OfferRecord, *, reporter_
 
 
 async def _publish_change_to_reporter(session: AsyncSession, *, offer_id: UUID) -> None:
-    reporter_id = await session.scalar(
-        select(ReportRecord.owner_id)
-        .join(OfferRecord)
-        .where(OfferRecord.id == offer_id, IS_OFFER_VISIBLE_TO_REPORTER)
-    )
+    reporter_id = await session.scalar(SELECT_REPORTER_OF_VISIBLE_OFFER, {"id": offer_id})
     if reporter_id is not None:
         await publish_events(session, [SocketEvent(reporter_id, EventName.WITNESS_OFFER, offer_id)])

@@ -7,8 +7,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sightline.media.queries import list_report_photos, list_report_voice_attachments
-from sightline.models import OfferRecord, ReportRecord, VerificationLinkRecord
+from sightline.media.queries import list_report_voice_attachments, select_photos
+from sightline.models import OfferRecord, PhotoRecord, ReportRecord, VerificationLinkRecord
 from sightline.pagination import PageRequest, fetch_page, paginate
 from sightline.reports.columns import ColumnValues
 from sightline.reports.rules import EDIT_WINDOW, convert_to_local_time
@@ -39,6 +39,7 @@ SELECT_OWN_REPORTS = select(
     ReportRecord.appeal_expires_at,
     MATCH_COUNT.label("match_count"),
     OFFER_COUNT.label("offer_count"),
+    select_photos(PhotoRecord.report_id == ReportRecord.id),
     HAS_VERIFICATION_LINK.label("has_verification_link"),
     ReportRecord.created_at,
     ReportRecord.updated_at,
@@ -112,10 +113,8 @@ async def _build_reports(
 ) -> list[Report]:
     reports = convert_to_dicts(rows)
     report_ids = [values["id"] for values in reports]
-    photos = await list_report_photos(session, report_ids=report_ids)
     voice_attachments = await list_report_voice_attachments(session, report_ids=report_ids)
     for values in reports:
-        values["photos"] = photos[values["id"]]
         values["voice_attachments"] = voice_attachments[values["id"]]
     return [_build_report(values, now=now) for values in reports]
 
