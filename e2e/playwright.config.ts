@@ -67,6 +67,7 @@ export default defineConfig<TestOptions>({
   projects: [
     { name: 'flows', testMatch: 'flows/*.spec.ts' },
     { name: 'accessibility', testMatch: 'screens/*.screens.ts' },
+    { name: 'benchmark', default: false, testMatch: 'benchmarks/*.benchmark.ts', timeout: 300_000, workers: 1 },
     ...Object.entries(screenshotVariants).map(([name, { directory, options }]) => ({
       name,
       default: false,

@@ -5,6 +5,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 import { emulateDisplay, REGULAR_DISPLAY, SMALL_DISPLAY } from './display';
+import { findLayoutFaults } from './layoutFaults';
 
 /** Light is last, so that the test continues in it. */
 const COLOR_SCHEMES = ['dark', 'light'] as const;
@@ -14,8 +15,8 @@ const RENDER_POLL_INTERVAL_MS = 150;
 const MAX_RENDER_POLL_COUNT = 8;
 
 /**
- * Asserts that axe finds no violation in either theme. In a project with a `screenshotDirectory`,
- * it also writes `<name>.<theme>.<width>.png` for both themes and both displays.
+ * Asserts that the layout holds and that axe finds no violation in either theme. In a project with a
+ * `screenshotDirectory`, it also writes `<name>.<theme>.<width>.png` for both themes and both displays.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const { screenshotDirectory } = test.info().project.metadata as { screenshotDirectory?: string };
@@ -26,6 +27,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await applyColorScheme(page, colorScheme);
     expect.soft(await findViolations(page), `axe violations on ${name} (${colorScheme})`).toEqual([]);
   }
+  expect.soft(await findLayoutFaults(page), `layout faults on ${name}`).toEqual([]);
 }
 
 async function writeScreenshots(page: Page, pathPrefix: string): Promise<void> {

@@ -5,12 +5,15 @@ interface Fiber {
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
-/**
- * Multiplies font sizes and line heights, as a phone's text size setting does.
- * react-native-web has no such setting, so `useWindowDimensions().fontScale` stays 1.
- */
+/** Multiplies font sizes and line heights, as a phone's text size setting does. */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   await page.addInitScript(scaleTextInPage, fontScale);
+  // react-native-web has no such setting, and always reports a `fontScale` of 1.
+  await page.route(/\.(js|bundle)(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(/fontScale: ?1,/g, `fontScale:${fontScale},`);
+    await route.fulfill({ response, body });
+  });
 }
 
 function scaleTextInPage(fontScale: number): void {

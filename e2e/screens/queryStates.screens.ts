@@ -1,0 +1,96 @@
+import type { Page, Route } from '@playwright/test';
+import type { NotificationTarget } from '@sightline/mobile/src/adapters/notifications';
+import type { TFunction } from 'i18next';
+
+import { captureScreen, evaluateOnDevice, expect, isApiUrl, launchApp, test } from '../support';
+
+const MISSING_ID = '00000000-0000-4000-8000-000000000000';
+
+function tapNotification(page: Page, type: NotificationTarget['type']) {
+  const target = { type, refId: MISSING_ID, notificationId: null };
+  return evaluateOnDevice(page, (device, value) => device.systemNotifications.tapNotification(value), target);
+}
+
+/** Leaves the requests for `path` unanswered. The result answers them, and all later ones, with `respond`. */
+async function holdRequests(page: Page, path: string) {
+  const heldRoutes: Route[] = [];
+  let handleRoute: (route: Route) => unknown = (route) => heldRoutes.push(route);
+  await page.route(
+    (url) => isApiUrl(url) && url.pathname === path,
+    (route) => handleRoute(route),
+  );
+  return (respond: (route: Route) => Promise<void>) => {
+    handleRoute = respond;
+    return Promise.all(heldRoutes.splice(0).map(respond));
+  };
+}
+
+const lists: { name: string; path: string; openScreen(page: Page, t: TFunction): Promise<void> }[] = [
+  {
+    name: 'home',
+    path: '/reports/mine',
+    openScreen: (page, t) => page.getByRole('tab', { name: t('tabs.Home') }).click(),
+  },
+  {
+    name: 'notifications',
+    path: '/notifications',
+    openScreen: (page, t) => page.getByRole('tab', { name: t('tabs.Notifications') }).click(),
+  },
+  {
+    name: 'appeals',
+    path: '/appeals',
+    openScreen: (page, t) => page.getByRole('tab', { name: t('tabs.Appeals') }).click(),
+  },
+  {
+    name: 'settings',
+    path: '/users/me',
+    openScreen: (page, t) => page.getByRole('tab', { name: t('tabs.Settings') }).click(),
+  },
+  {
+    name: 'contacts',
+    path: '/contact-requests',
+    openScreen: (page, t) => page.getByRole('button', { name: t('contacts.listTitle') }).click(),
+  },
+  {
+    name: 'statements',
+    path: '/offers/mine',
+    async openScreen(page, t) {
+      await page.getByRole('tab', { name: t('tabs.Appeals') }).click();
+      await page.getByRole('button', { name: t('offers.own.listTitle') }).click();
+    },
+  },
+];
+
+for (const { name, path, openScreen } of lists) {
+  test(`${name} while loading and after an error`, async ({ user: { page }, t }) => {
+    const releaseRequests = await holdRequests(page, path);
+    await launchApp(page);
+    await openScreen(page, t);
+    await captureScreen(page, `${name}-loading`);
+
+    await releaseRequests((route) => route.fulfill({ status: 503, json: { code: 'database_unavailable' } }));
+    await expect(page.getByRole('button', { name: t('common.tryAgain') })).toBeVisible();
+    await captureScreen(page, `${name}-error`);
+  });
+}
+
+const details = [
+  { name: 'match', path: '/matches', type: 'match' },
+  { name: 'offer', path: '/offers', type: 'witness_offer' },
+  { name: 'contact', path: '/contact-requests', type: 'contact_request' },
+  { name: 'appeal', path: '/appeals', type: 'appeal' },
+] as const;
+
+for (const { name, path, type } of details) {
+  test(`deleted ${name} opened from a notification`, async ({ user: { page }, t }) => {
+    const releaseRequests = await holdRequests(page, `${path}/${MISSING_ID}`);
+    await launchApp(page);
+    await expect(page.getByText(t('home.emptyTitle'))).toBeVisible();
+    await tapNotification(page, type);
+    await captureScreen(page, `${name}-loading`);
+
+    await releaseRequests((route) => route.continue());
+    await expect(page.getByRole('button', { name: t('common.goBack') })).toBeVisible();
+    await captureScreen(page, `${name}-gone`);
+  });
+}
