@@ -65,6 +65,12 @@ IS_CONTACT_REQUEST_VISIBLE = and_(
     ~is_blocked_by_viewer(TargetType.CONTACT_REQUEST, ContactRequestRecord.id),
 )
 
+IS_CONTACT_REQUEST_UNANSWERED = and_(
+    ContactRequestRecord.to_user_id == VIEWER_ID,
+    ContactRequestRecord.status == ContactRequestStatus.PENDING,
+    ContactRequestRecord.expires_at > NOW,
+)
+
 # Each match twice, once from the point of view of each of its reports.
 MATCH_SIDES = union_all(
     *(

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, case, select
+from sqlalchemy import bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.contacts.schemas import (
@@ -15,7 +15,11 @@ from sightline.contacts.schemas import (
 from sightline.models import ContactRequestRecord, ContactRequestStatus, ReportRecord
 from sightline.pagination import PageRequest, fetch_page, paginate
 from sightline.rows import AnyRow, fetch_row
-from sightline.visibility import IS_CONTACT_REQUEST_VISIBLE, VIEWER_ID
+from sightline.visibility import (
+    IS_CONTACT_REQUEST_UNANSWERED,
+    IS_CONTACT_REQUEST_VISIBLE,
+    VIEWER_ID,
+)
 
 IS_OUTGOING = ContactRequestRecord.from_user_id == VIEWER_ID
 OWN_REPORT_ID = case(
@@ -36,14 +40,22 @@ SELECT_REQUEST = SELECT_REQUESTS.where(ContactRequestRecord.id == bindparam("req
 SELECT_REQUEST_PAGE = paginate(
     SELECT_REQUESTS, ContactRequestRecord.created_at, ContactRequestRecord.id
 )
+COUNT_UNANSWERED = select(func.count()).where(
+    IS_CONTACT_REQUEST_VISIBLE, IS_CONTACT_REQUEST_UNANSWERED
+)
 
 
 async def list_contact_requests(
     session: AsyncSession, *, user_id: UUID, page: PageRequest, now: datetime
 ) -> ContactRequestPage:
-    rows, next_cursor = await fetch_page(session, SELECT_REQUEST_PAGE, page, {"viewer_id": user_id})
-    requests = [_build_view(row, now) for row in rows]
-    return ContactRequestPage(items=requests, next_cursor=next_cursor)
+    parameters = {"viewer_id": user_id, "now": now}
+    rows, next_cursor = await fetch_page(session, SELECT_REQUEST_PAGE, page, parameters)
+    count_result = await session.execute(COUNT_UNANSWERED, parameters)
+    return ContactRequestPage(
+        items=[_build_view(row, now) for row in rows],
+        next_cursor=next_cursor,
+        unanswered_count=count_result.scalar_one(),
+    )
 
 
 async def get_contact_request(

@@ -63,4 +63,5 @@ class ContactRequest(Schema):
 
 
 class ContactRequestPage(Page[ContactRequest]):
-    pass
+    unanswered_count: int
+    """The incoming requests on all pages whose status is `pending`."""

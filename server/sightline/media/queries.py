@@ -13,6 +13,7 @@ from sightline.rows import convert_to_dicts
 
 PHOTO_OBJECT = func.json_build_object(
     *("id", PhotoRecord.id),
+    *("idempotency_key", PhotoRecord.idempotency_key),
     *("width", PhotoRecord.width),
     *("height", PhotoRecord.height),
     *("sha256", PhotoRecord.sha256),
@@ -22,6 +23,7 @@ PHOTO_OBJECT = func.json_build_object(
 SELECT_VOICE_ATTACHMENTS = (
     select(
         VoiceAttachmentRecord.id,
+        VoiceAttachmentRecord.idempotency_key,
         VoiceAttachmentRecord.report_id,
         VoiceAttachmentRecord.enc_key_ref,
         VoiceAttachmentRecord.duration_sec,

@@ -17,6 +17,8 @@ class Photo(Schema):
     """A photo as its uploader sees it."""
 
     id: UUID
+    idempotency_key: str | None
+    """The Idempotency-Key of the request that created it."""
     width: int
     height: int
     sha256: str
@@ -26,6 +28,8 @@ class Photo(Schema):
 
 class VoiceAttachment(Schema):
     id: UUID
+    idempotency_key: str | None
+    """The Idempotency-Key of the request that created it."""
     report_id: UUID
     enc_key_ref: str
     """Names the key in the owner's secure store. The server never receives the key."""

@@ -4,17 +4,11 @@ from uuid import UUID
 from sqlalchemy import and_, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from sightline.models import (
-    ContactRequestRecord,
-    ContactRequestStatus,
-    MatchRecord,
-    NotificationRecord,
-    ReportRecord,
-)
+from sightline.models import ContactRequestRecord, MatchRecord, NotificationRecord, ReportRecord
 from sightline.notifications.schemas import Notification, NotificationPage
 from sightline.pagination import PageRequest, fetch_page, paginate
 from sightline.rows import convert_to_dicts, fetch_row
-from sightline.visibility import NOW, VIEWER_ID
+from sightline.visibility import IS_CONTACT_REQUEST_UNANSWERED, VIEWER_ID
 
 REF_ID = func.coalesce(
     NotificationRecord.match_id, NotificationRecord.offer_id, NotificationRecord.contact_request_id
@@ -40,8 +34,7 @@ SELECT_NOTIFICATION_PAGE = paginate(
         ContactRequestRecord,
         and_(
             ContactRequestRecord.id == NotificationRecord.contact_request_id,
-            ContactRequestRecord.status == ContactRequestStatus.PENDING,
-            ContactRequestRecord.expires_at > NOW,
+            IS_CONTACT_REQUEST_UNANSWERED,
         ),
     )
     .where(NotificationRecord.user_id == VIEWER_ID),

@@ -24,6 +24,7 @@ HAS_VERIFICATION_LINK = exists().where(VerificationLinkRecord.report_id == Repor
 
 SELECT_OWN_REPORTS = select(
     ReportRecord.id,
+    ReportRecord.idempotency_key,
     ReportRecord.case_number,
     ReportRecord.occurred_at,
     ReportRecord.utc_offset_minutes,

@@ -69,6 +69,8 @@ class Report(Schema):
     """A report as its owner receives it."""
 
     id: UUID
+    idempotency_key: str | None
+    """The Idempotency-Key of the request that created it."""
     case_number: str
     status: Literal["active"]
     """A draft exists only on the phone and a deleted report leaves no row."""

@@ -27,6 +27,7 @@ async def reports_at_daily_limit(first_client):
 async def test_minimal_report_is_private_by_default(first_client):
     assert await create_report(first_client) == {
         "id": ANY,
+        "idempotencyKey": None,
         "caseNumber": ANY,
         "status": "active",
         "occurredAt": "2026-06-15T11:00:00Z",
