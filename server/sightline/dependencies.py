@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.database import Database
 from sightline.idempotency import IDEMPOTENCY_KEY_PATTERN
+from sightline.languages import DEFAULT_LANGUAGE, choose_language
 from sightline.mail import Mailer
 from sightline.media.store import MediaStore
 from sightline.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, PageRequest, decode_cursor
@@ -53,11 +54,18 @@ async def parse_page_request(
     return PageRequest(decode_cursor(cursor), limit)
 
 
+async def negotiate_language(
+    accept_language: Annotated[str, Header(alias="Accept-Language")] = DEFAULT_LANGUAGE,
+) -> str:
+    return choose_language(accept_language)
+
+
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
 MediaStoreDependency = Annotated[MediaStore, Depends(get_media_store)]
 MailerDependency = Annotated[Mailer, Depends(get_mailer)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 PageDependency = Annotated[PageRequest, Depends(parse_page_request)]
+LanguageDependency = Annotated[str, Depends(negotiate_language)]
 
 # The request's transaction. The "function" scope commits it before the response starts.
 SessionDependency = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]

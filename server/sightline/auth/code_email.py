@@ -1,6 +1,5 @@
 """The e-mail that delivers a sign-in code."""
 
-import re
 from datetime import datetime
 from email.message import EmailMessage
 from email.utils import make_msgid
@@ -24,12 +23,6 @@ BODIES = {
         "Wenn du keinen Code angefordert hast, ignoriere diese E-Mail.\n"
     ),
 }
-
-
-def choose_language(accept_language: str) -> str:
-    """Return the first supported language of an Accept-Language value, or English."""
-    languages: list[str] = re.findall(r"(?:^|,)\s*([a-z]+)", accept_language.lower())
-    return next((language for language in languages if language in SUBJECTS), "en")
 
 
 def build_code_email(

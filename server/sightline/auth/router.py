@@ -1,14 +1,12 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Header, Request
+from fastapi import APIRouter, Request
 
 from sightline.auth import service
-from sightline.auth.code_email import choose_language
 from sightline.auth.dependencies import CurrentUserSession
 from sightline.auth.schemas import SignInCodeRequest, SignInCodeVerification, SignInResult
 from sightline.dependencies import (
     CurrentTime,
     DatabaseDependency,
+    LanguageDependency,
     MailerDependency,
     SessionDependency,
     SettingsDependency,
@@ -25,7 +23,7 @@ async def request_sign_in_code(
     mailer: MailerDependency,
     settings: SettingsDependency,
     now: CurrentTime,
-    accept_language: Annotated[str, Header(alias="Accept-Language")] = "en",
+    language: LanguageDependency,
 ) -> None:
     """E-mail a 6-digit code that is valid for 10 minutes and replaces any earlier one."""
     await service.send_sign_in_code(
@@ -34,7 +32,7 @@ async def request_sign_in_code(
         settings,
         email=body.email,
         client_ip=request.client.host if request.client else "",
-        language=choose_language(accept_language),
+        language=language,
         now=now,
     )
 

@@ -1,13 +1,13 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header
+from fastapi import APIRouter
 from fastapi.responses import HTMLResponse, Response, StreamingResponse
 
 from sightline.auth.dependencies import CurrentUserId, DetachedUserId
 from sightline.dependencies import (
     CurrentTime,
     DatabaseDependency,
+    LanguageDependency,
     MediaStoreDependency,
     SessionDependency,
     SettingsDependency,
@@ -73,14 +73,11 @@ async def revoke_verification_link(
     },
 )
 async def get_verification_page(
-    token: str,
-    session: SessionDependency,
-    now: CurrentTime,
-    accept_language: Annotated[str, Header()] = "",
+    token: str, session: SessionDependency, now: CurrentTime, language: LanguageDependency
 ) -> HTMLResponse:
     facts = await verification.find_verified_facts(session, token=token, now=now)
     return HTMLResponse(
-        render_verification_page(facts, accept_language=accept_language),
+        render_verification_page(facts, language=language),
         status_code=404 if facts is None else 200,
         headers=VERIFICATION_PAGE_HEADERS,
     )
