@@ -1,6 +1,8 @@
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
-import { deleteAccount, shareAccountData, signOutOfDevice } from '../services/accountActions';
+import { deleteAccount } from '../services/accountDeletion';
+import { shareAccountData } from '../services/accountExport';
+import { signOutOfDevice } from '../services/signOut';
 import { signOutOtherDevices } from '../types/api/sdk.gen';
 
 interface AccountActions {

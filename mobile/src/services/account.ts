@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import { type AccountStorage, createAccountStorage } from './accountStorage';
-import { deleteStagedPhotos } from './photos';
+import { recoverInterruptedCapture } from './captureRecovery';
 import { createQueryClient, persistQueries } from './queryClient';
 import { createTransferClient, type TransferClient } from './transferClient';
 import type { DeviceAdapters } from '../adapters/deviceAdapters';
@@ -65,7 +65,7 @@ export async function loadAccount(options: AccountOptions): Promise<Account> {
     alertState: await loadValueStore(storage.entries, 'alertState', initialAlertState),
     reporterDetails: await loadValueStore(storage.entries, 'reporterDetails', emptyReporterDetails),
   };
-  await deleteStagedPhotos(data);
+  await recoverInterruptedCapture(data);
 
   return {
     ...data,

@@ -39,7 +39,9 @@ export function createAccountStorage(
     getItem: (key) => secureStore.getItem(prefix + key),
     async setItem(key, value) {
       await entries.setItem(SECRET_INDEX_PREFIX + key, '');
-      await secureStore.setItem(prefix + key, value);
+      if (!isErased) {
+        await secureStore.setItem(prefix + key, value);
+      }
     },
     async removeItem(key) {
       await secureStore.removeItem(prefix + key);

@@ -82,6 +82,8 @@ export function createSession(adapters: DeviceAdapters): Session {
     store.setState({ account: null, token: null });
     await deleteCredentialsAndCaches(account);
     account?.queryClient.clear();
+    // `expireToken` keeps these, because a recording or a photo of an open form may be among them.
+    await adapters.files.deleteTemporaryFiles();
   }
 
   return { store, restoreSession, completeOnboarding, startSession, expireToken, endSession };

@@ -1,18 +1,29 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { resolveUnconfirmedDeletion } from './accountDeletion';
 import { showNewAlerts } from './alerts';
 import type { AppServices } from './appServices';
+import { revokePendingToken } from './signOut';
 import type { Unsubscribe } from '../types/unsubscribe';
 
-/** Uploads drafts and checks for alerts whenever the app gets a chance to reach the server. */
+/** Sends the pending requests and checks for alerts on each event after which the server may be reachable. */
 export function startSynchronization({ adapters, i18n, session, waitUntilRestored }: AppServices): Unsubscribe {
   async function synchronize(): Promise<void> {
-    // The React tree reports a failed restoration. Here it only means that there is no account.
-    await waitUntilRestored().catch(() => undefined);
-    const { account, token } = session.store.getState();
-    if (account && token) {
-      await Promise.all([account.uploadQueue.processQueue(), showNewAlerts(account, i18n.t)]);
+    try {
+      await waitUntilRestored();
+    } catch {
+      // The React tree reports a failed restoration.
+      return;
     }
+    const { account, token } = session.store.getState();
+    const tasks = [revokePendingToken(adapters.secureStore)];
+    if (account) {
+      tasks.push(resolveUnconfirmedDeletion(account, session));
+    }
+    if (account && token) {
+      tasks.push(account.uploadQueue.processQueue(), showNewAlerts(account, i18n.t));
+    }
+    await Promise.all(tasks);
   }
 
   const subscriptions = [

@@ -1,10 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createAccountStorage } from '../../src/services/accountStorage';
 import { ONBOARDING_KEY } from '../../src/services/sessionKeys';
 import { apiMock } from '../support/apiMock';
-import { openScreen, renderApp } from '../support/renderApp';
-import { storeLocalPhoto, storePendingDraft } from '../support/reportExport';
+import { queueDraft } from '../support/drafts';
+import { buildUser } from '../support/factories';
+import { launchApp, openScreen, renderApp } from '../support/renderApp';
+import { storeLocalPhoto } from '../support/reportExport';
 import { storeVoiceNote } from '../support/voiceNotes';
 
 /** Longer than the delay with which queries are persisted. */
@@ -14,7 +16,7 @@ async function openWithLocalData() {
   const app = await renderApp();
   const { account, adapters } = app;
   await act(async () => {
-    await storePendingDraft(account, { photos: [await storeLocalPhoto(account)] });
+    await queueDraft(account, 'draft-1', { photos: [await storeLocalPhoto(account)] });
     await storeVoiceNote(account);
     await account.plates.saveRecord({ id: 'report-1', plate: 'B-AB 123', plateVersion: 1 });
     await account.storage.secrets.setItem('voice.report-1.note-1.key-1', 'key');
@@ -110,4 +112,61 @@ test('the phone keeps everything if the server cannot be reached', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/You're offline/);
   expect(listStoredNames(adapters)).toEqual(expect.arrayContaining(storedNames));
+});
+
+test('a key that is stored after the deletion is not kept', async () => {
+  const { account, adapters } = await openWithLocalData();
+  apiMock.onDelete('/users/me').reply(204);
+  await confirmDeletion();
+  await screen.findByText('Account deleted');
+
+  await account.storage.secrets.setItem('voice.key', 'key');
+
+  expect(listStoredNames(adapters)).toEqual([ONBOARDING_KEY]);
+});
+
+test('the next start erases the phone when the app was terminated before the response', async () => {
+  const { adapters, stopSynchronization } = await openWithLocalData();
+  apiMock.onDelete('/users/me').reply(() => new Promise(() => {}));
+  await confirmDeletion();
+  stopSynchronization();
+  screen.unmount();
+  jest.clearAllTimers();
+  apiMock.reset();
+  apiMock.onAny().reply(401, { code: 'unauthenticated' });
+
+  await launchApp(adapters);
+
+  await waitFor(() => expect(listStoredNames(adapters)).toEqual([ONBOARDING_KEY]));
+});
+
+describe('after the connection dropped during the request', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openWithLocalData();
+    apiMock.reset();
+    apiMock.onAny().networkError();
+    await confirmDeletion();
+    await screen.findByRole('alert');
+    await act(async () => app.adapters.network.setConnected(false));
+    apiMock.reset();
+  });
+
+  test('the phone is erased once the server refuses the token', async () => {
+    apiMock.onAny().reply(401, { code: 'unauthenticated' });
+
+    await act(async () => app.adapters.network.setConnected(true));
+
+    await waitFor(() => expect(listStoredNames(app.adapters)).toEqual([ONBOARDING_KEY]));
+  });
+
+  test('a later revocation erases nothing once the server has accepted the token again', async () => {
+    apiMock.onGet('/users/me').reply(200, buildUser());
+    await act(async () => app.adapters.network.setConnected(true));
+
+    await act(async () => app.services.session.expireToken('token-of-user-1'));
+
+    expect(await app.account.storage.secrets.getAllKeys()).toHaveLength(1);
+  });
 });

@@ -2,10 +2,10 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { TOKEN_KEY } from '../../src/services/sessionKeys';
 import { apiMock } from '../support/apiMock';
+import { queueDraft } from '../support/drafts';
 import { buildUser } from '../support/factories';
 import { pressButton } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
-import { storePendingDraft } from '../support/reportExport';
 
 async function openSettings(userFields) {
   const user = buildUser(userFields);
@@ -198,9 +198,34 @@ describe('signing out', () => {
     expect(await adapters.secureStore.getItem(TOKEN_KEY)).toBeNull();
   });
 
+  test('offline revokes the token when the connection returns', async () => {
+    const { adapters } = await openSettings();
+    apiMock.onPost('/auth/sign-out').networkError();
+    await act(async () => adapters.network.setConnected(false));
+    await signOut();
+    apiMock.resetHistory();
+    apiMock.onPost('/auth/sign-out').reply(204);
+
+    await act(async () => adapters.network.setConnected(true));
+
+    expect(apiMock.history.post).toMatchObject([{ headers: { Authorization: 'Bearer token-of-user-1' } }]);
+  });
+
+  test.each([[204], [401, { code: 'unauthenticated' }]])(
+    'leaves no token on the phone after a %i',
+    async (...response) => {
+      const { adapters } = await openSettings();
+      apiMock.onPost('/auth/sign-out').reply(...response);
+
+      await signOut();
+
+      expect([...adapters.secureStore.entries.values()]).toEqual([]);
+    },
+  );
+
   test('warns about an unsent draft', async () => {
     const { account } = await openSettings();
-    await act(() => storePendingDraft(account));
+    await act(() => queueDraft(account));
 
     await pressButton('Sign out');
 

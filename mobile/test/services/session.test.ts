@@ -51,6 +51,7 @@ test('signing out deletes cached reports and temporary files', async () => {
   const { account, adapters, session } = await createSignedInServices();
   await adapters.files.writeFile(account.storage.getDocumentPath('queries.json'), '{}');
   await adapters.files.writeFile(account.storage.getCachePath('export.pdf'), 'PDF');
+  adapters.files.createTemporaryFile('JPEG', 'jpg');
 
   await session.endSession();
 
