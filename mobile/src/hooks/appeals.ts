@@ -17,7 +17,7 @@ import type { Appeal, AppealPage, SharedView } from '../types/api';
 import { closeAppeal, getAppeal, getSharedView, listAppeals } from '../types/api/sdk.gen';
 import type { Position } from '../types/position';
 import { createAppealQuery } from '../utils/appealSearch';
-import { cursorPagination, getPagedItems } from '../utils/pagination';
+import { createPageLoader, cursorPagination, getPagedItems } from '../utils/pagination';
 
 export const SEARCH_RADIUS_KM = 5;
 
@@ -33,7 +33,7 @@ export function useAppealList(center: Position | null): UseInfiniteQueryResult<A
     ...cursorPagination,
     queryKey: [...LIST_KEY, area],
     queryFn: area
-      ? async ({ pageParam }) => (await listAppeals({ query: { ...area, cursor: pageParam } })).data
+      ? createPageLoader((request) => listAppeals({ ...request, query: { ...request.query, ...area } }))
       : skipToken,
     select: getPagedItems<Appeal>,
     // No socket event announces other users' appeals, so each return to the screen refetches them.

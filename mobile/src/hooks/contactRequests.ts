@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -6,8 +7,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useInvalidateQueries } from './useInvalidateQueries';
 import { useOnlineQuery } from './useOnlineQuery';
+import { invalidateQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import type { ContactRequest } from '../types/api';
 import {
@@ -19,7 +20,7 @@ import {
   listContactRequests,
 } from '../types/api/sdk.gen';
 import type { ContactSubject } from '../utils/contactRequests';
-import { cursorPagination, getPagedItems } from '../utils/pagination';
+import { createPageLoader, cursorPagination, getPagedItems } from '../utils/pagination';
 
 interface ContactRequestActions {
   /** Resolves with the existing request if `subject` has one, and accepts it if the other side had asked. */
@@ -33,15 +34,18 @@ function getDetailKey(id: string): string[] {
   return [...queryKeys.contactRequests, 'detail', id];
 }
 
+const listOptions = infiniteQueryOptions({
+  ...cursorPagination,
+  queryKey: [...queryKeys.contactRequests, 'list'],
+  queryFn: createPageLoader((request) => listContactRequests(request)),
+});
+
 export function useContactRequestList(): UseInfiniteQueryResult<ContactRequest[]> {
-  return useOnlineQuery(
-    useInfiniteQuery({
-      ...cursorPagination,
-      queryKey: [...queryKeys.contactRequests, 'list'],
-      queryFn: async ({ pageParam }) => (await listContactRequests({ query: { cursor: pageParam } })).data,
-      select: getPagedItems<ContactRequest>,
-    }),
-  );
+  return useOnlineQuery(useInfiniteQuery({ ...listOptions, select: getPagedItems<ContactRequest> }));
+}
+
+export function useUnansweredRequestCount(): number {
+  return useInfiniteQuery({ ...listOptions, select: (list) => list.pages[0]?.unansweredCount }).data ?? 0;
 }
 
 export function useContactRequest(id: string): UseQueryResult<ContactRequest> {
@@ -52,11 +56,11 @@ export function useContactRequest(id: string): UseQueryResult<ContactRequest> {
 
 export function useContactRequestActions(): ContactRequestActions {
   const queryClient = useQueryClient();
-  const invalidateQueries = useInvalidateQueries();
 
   function cacheResponse({ data: request }: { data: ContactRequest }): ContactRequest {
     queryClient.setQueryData(getDetailKey(request.id), request);
-    invalidateQueries(queryKeys.contactRequests, queryKeys.matches, queryKeys.offers, queryKeys.notifications);
+    const { contactRequests, matches, notifications, offers } = queryKeys;
+    void invalidateQueries(queryClient, [contactRequests, matches, notifications, offers]);
     return request;
   }
 

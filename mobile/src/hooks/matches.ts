@@ -1,33 +1,33 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useOnlineQuery } from './useOnlineQuery';
 import { queryKeys } from '../services/queryKeys';
-import type { Match, MatchPage } from '../types/api';
+import type { Match } from '../types/api';
 import { getMatch, listReportMatches } from '../types/api/sdk.gen';
-import { cursorPagination } from '../utils/pagination';
+import { createPageLoader, cursorPagination, getPagedItems } from '../utils/pagination';
 
-/** A short first page keeps the sections under the matches within reach. */
+/** A short first page keeps the sections under the matches near the top of the screen. */
 const FIRST_PAGE_SIZE = 5;
 
-export function useReportMatches(reportId: string): UseInfiniteQueryResult<InfiniteData<MatchPage>> {
-  return useInfiniteQuery({
-    queryKey: [...queryKeys.matches, 'list', reportId],
-    queryFn: async ({ pageParam }) => {
-      const query = pageParam ? { cursor: pageParam } : { limit: FIRST_PAGE_SIZE };
-      return (await listReportMatches({ path: { id: reportId }, query })).data;
-    },
-    ...cursorPagination,
-  });
+export function useReportMatches(reportId: string): UseInfiniteQueryResult<Match[]> {
+  return useOnlineQuery(
+    useInfiniteQuery({
+      ...cursorPagination,
+      queryKey: [...queryKeys.matches, 'list', reportId],
+      queryFn: createPageLoader(
+        (request) => listReportMatches({ ...request, path: { id: reportId } }),
+        FIRST_PAGE_SIZE,
+      ),
+      select: getPagedItems<Match>,
+    }),
+  );
 }
 
-export function useMatch(matchId: string): UseQueryResult<Match> {
-  return useQuery({
-    queryKey: [...queryKeys.matches, 'detail', matchId],
-    queryFn: async () => (await getMatch({ path: { id: matchId } })).data,
-  });
+export function useMatch(id: string): UseQueryResult<Match> {
+  return useOnlineQuery(
+    useQuery({
+      queryKey: [...queryKeys.matches, 'detail', id],
+      queryFn: async () => (await getMatch({ path: { id } })).data,
+    }),
+  );
 }

@@ -1,4 +1,6 @@
-import { useInvalidateQueries } from './useInvalidateQueries';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { invalidateQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import type { ModerationTarget } from '../types/api';
 import { createBlock, createFlag } from '../types/api/sdk.gen';
@@ -14,7 +16,7 @@ interface ModerationActions {
 }
 
 export function useModerationActions(target: ModerationTarget): ModerationActions {
-  const invalidateQueries = useInvalidateQueries();
+  const queryClient = useQueryClient();
   return {
     async flagTarget(reason) {
       await createFlag({ body: { ...target, reason } });
@@ -22,7 +24,7 @@ export function useModerationActions(target: ModerationTarget): ModerationAction
     async blockAuthor() {
       await createBlock({ body: target });
       const { appeals, contactRequests, matches, notifications, offers, reports } = queryKeys;
-      invalidateQueries(appeals, contactRequests, matches, notifications, offers, reports);
+      void invalidateQueries(queryClient, [appeals, contactRequests, matches, notifications, offers, reports]);
     },
   };
 }

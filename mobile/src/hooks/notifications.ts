@@ -8,17 +8,15 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 
+import { useToast } from './useToast';
 import { queryKeys } from '../services/queryKeys';
 import type { NotificationPage } from '../types/api';
 import { listNotifications, markAllNotificationsRead, markNotificationRead } from '../types/api/sdk.gen';
-import { cursorPagination } from '../utils/pagination';
-import { useToast } from './useToast';
-
-const PAGE_SIZE = 20;
+import { createPageLoader, cursorPagination } from '../utils/pagination';
 
 const notificationListOptions = infiniteQueryOptions({
   queryKey: queryKeys.notifications,
-  queryFn: async ({ pageParam }) => (await listNotifications({ query: { cursor: pageParam, limit: PAGE_SIZE } })).data,
+  queryFn: createPageLoader((request) => listNotifications(request)),
   ...cursorPagination,
 });
 
@@ -30,7 +28,7 @@ export function useUnreadCount(): number {
   return useInfiniteQuery({ ...notificationListOptions, select: (list) => list.pages[0]?.unreadCount }).data ?? 0;
 }
 
-/** A failure is not reported: the user has moved on to another screen, and the entry just stays unread. */
+/** A failure is not reported: another screen is open by then, and the entry stays unread. */
 export function useMarkNotificationRead(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({

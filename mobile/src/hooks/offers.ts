@@ -6,8 +6,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useInvalidateQueries } from './useInvalidateQueries';
 import { useOnlineQuery } from './useOnlineQuery';
+import { invalidateQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import type { OwnOffer, ReceivedOffer } from '../types/api';
 import {
@@ -19,7 +19,7 @@ import {
   listReceivedOffers,
   withdrawOffer,
 } from '../types/api/sdk.gen';
-import { cursorPagination, getPagedItems } from '../utils/pagination';
+import { createPageLoader, cursorPagination, getPagedItems } from '../utils/pagination';
 
 interface OfferActions {
   sendStatement(appealId: string, statement: string): Promise<OwnOffer>;
@@ -36,7 +36,7 @@ export function useOwnOfferList(): UseInfiniteQueryResult<OwnOffer[]> {
     useInfiniteQuery({
       ...cursorPagination,
       queryKey: [...queryKeys.offers, 'own', 'list'],
-      queryFn: async ({ pageParam }) => (await listOwnOffers({ query: { cursor: pageParam } })).data,
+      queryFn: createPageLoader((request) => listOwnOffers(request)),
       select: getPagedItems<OwnOffer>,
     }),
   );
@@ -53,8 +53,7 @@ export function useReceivedOfferList(reportId: string): UseInfiniteQueryResult<R
     useInfiniteQuery({
       ...cursorPagination,
       queryKey: [...queryKeys.offers, 'received', 'list', reportId],
-      queryFn: async ({ pageParam }) =>
-        (await listReceivedOffers({ path: { id: reportId }, query: { cursor: pageParam } })).data,
+      queryFn: createPageLoader((request) => listReceivedOffers({ ...request, path: { id: reportId } })),
       select: getPagedItems<ReceivedOffer>,
     }),
   );
@@ -71,11 +70,11 @@ export function useReceivedOffer(id: string): UseQueryResult<ReceivedOffer> {
 
 export function useOfferActions(): OfferActions {
   const queryClient = useQueryClient();
-  const invalidateQueries = useInvalidateQueries();
 
   function cacheOwnOffer({ data: offer }: { data: OwnOffer }): OwnOffer {
     queryClient.setQueryData(getDetailKey('own', offer.id), offer);
-    invalidateQueries(queryKeys.offers, queryKeys.appeals, queryKeys.contactRequests, queryKeys.notifications);
+    const { appeals, contactRequests, notifications, offers } = queryKeys;
+    void invalidateQueries(queryClient, [appeals, contactRequests, notifications, offers]);
     return offer;
   }
 
@@ -91,7 +90,7 @@ export function useOfferActions(): OfferActions {
     async thankWitness(id) {
       const { data: offer } = await acknowledgeOffer({ path: { id } });
       queryClient.setQueryData(getDetailKey('received', id), offer);
-      invalidateQueries(queryKeys.offers);
+      void invalidateQueries(queryClient, [queryKeys.offers]);
     },
   };
 }

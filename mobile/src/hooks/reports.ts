@@ -7,21 +7,19 @@ import {
 } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useAccount } from './useAccount';
 import { persistedQuery } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import { findListedReport } from '../services/reportCache';
 import { findPlate } from '../stores/plates';
 import type { Report, ReportPage } from '../types/api';
 import { getReport, listOwnReports } from '../types/api/sdk.gen';
-import { cursorPagination } from '../utils/pagination';
-import { useAccount } from './useAccount';
-
-const PAGE_SIZE = 20;
+import { createPageLoader, cursorPagination } from '../utils/pagination';
 
 export function useReportList(): UseInfiniteQueryResult<InfiniteData<ReportPage>> {
   return useInfiniteQuery({
     queryKey: queryKeys.reportList,
-    queryFn: async ({ pageParam }) => (await listOwnReports({ query: { cursor: pageParam, limit: PAGE_SIZE } })).data,
+    queryFn: createPageLoader((request) => listOwnReports(request)),
     ...cursorPagination,
     ...persistedQuery,
   });

@@ -1,9 +1,9 @@
-import type { Draft } from '../stores/drafts';
-import type { Report } from '../types/api';
-import { getPagedItems } from '../utils/pagination';
 import { useDrafts } from './drafts';
 import { useReportList } from './reports';
 import { useAccount } from './useAccount';
+import type { Draft } from '../stores/drafts';
+import type { Report } from '../types/api';
+import { getPagedItems } from '../utils/pagination';
 
 interface IncidentList {
   /** The drafts on this phone, then the uploaded reports. */
@@ -18,9 +18,9 @@ export function useIncidentList(): IncidentList {
   const drafts = useDrafts();
   const query = useReportList();
 
-  // A draft whose changes are still being sent stands for its report.
+  // Until a draft's upload is confirmed, it is listed instead of the report that it has created.
   const loadedReports = getPagedItems(query.data);
-  const reports = loadedReports.filter(({ id }) => !drafts.some(({ reportId }) => reportId === id));
+  const reports = loadedReports.filter(({ idempotencyKey }) => !drafts.some(({ id }) => id === idempotencyKey));
   const unloadedCount = (query.data?.pages[0]?.totalCount ?? 0) - loadedReports.length;
   const incidents = [...drafts, ...reports];
 

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
+import { useServices } from './useServices';
+import { useSessionState } from './useSessionState';
 import type { AccountData } from '../services/account';
 import { showNewAlerts } from '../services/alerts';
 import { connectRealtime } from '../services/realtime';
-import { useServices } from './useServices';
-import { useSessionState } from './useSessionState';
 
 /** Keeps the socket open while the app runs, and registers for wake-ups while it does not. */
 export function useLiveUpdates(account: AccountData): void {
@@ -18,7 +18,7 @@ export function useLiveUpdates(account: AccountData): void {
     void adapters.pushGateway.register();
     return connectRealtime(account, {
       token,
-      onEvent: () => void showNewAlerts(account, i18n.t),
+      onEvents: () => showNewAlerts(account, i18n.t),
       onUnauthenticated: session.expireToken,
     });
   }, [account, adapters, i18n, session, token]);

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useAccount } from './useAccount';
-import { useInvalidateQueries } from './useInvalidateQueries';
 import { uploadPhoto } from '../services/photos';
+import { invalidateQueries } from '../services/queryClient';
 import { queryKeys } from '../services/queryKeys';
 import type { LocalPhoto } from '../types/photo';
 
@@ -21,7 +21,6 @@ export interface StatementPhotos {
 
 export function useStatementPhotos(): StatementPhotos {
   const account = useAccount();
-  const invalidateQueries = useInvalidateQueries();
   const [unsentPhotos, setUnsentPhotos] = useState<LocalPhoto[]>([]);
   const [uploadProgress, setUploadProgress] = useState<Record<string, number>>({});
 
@@ -43,7 +42,7 @@ export function useStatementPhotos(): StatementPhotos {
       await Promise.allSettled(uploads);
       await Promise.all(uploads);
     },
-    onSettled: () => invalidateQueries(queryKeys.offers),
+    onSettled: () => void invalidateQueries(account.queryClient, [queryKeys.offers]),
   });
 
   return {

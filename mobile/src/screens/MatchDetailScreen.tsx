@@ -12,11 +12,10 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Skeleton } from '../components/ui/Skeleton';
 import { useMatch } from '../hooks/matches';
-import { useOnlineQuery } from '../hooks/useOnlineQuery';
 
 export function MatchDetailScreen({ route }: StaticScreenProps<{ matchId: string }>): ReactNode {
   const { t } = useTranslation();
-  const query = useOnlineQuery(useMatch(route.params.matchId));
+  const query = useMatch(route.params.matchId);
   const match = query.data;
   return (
     <Screen>

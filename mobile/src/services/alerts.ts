@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
 
+import type { AccountData } from './account';
+import { getAuthOptions } from './accountAuth';
+import { ApiError } from './apiError';
 import type { NotificationTarget } from '../adapters/notifications';
 import type { User } from '../types/api';
 import { getCurrentUser, listAppeals, listNotifications } from '../types/api/sdk.gen';
 import { createAppealQuery, getAppealDistanceM } from '../utils/appealSearch';
-import type { AccountData } from './account';
-import { ApiError } from './apiError';
 
 const MAX_SEEN_ID_COUNT = 500;
 const APPEAL_PAGE_SIZE = 100;
@@ -16,8 +17,9 @@ function mergeSeenIds(items: { id: string }[], seenIds: string[]): string[] {
   return [...new Set([...items.map(({ id }) => id), ...seenIds])].slice(0, MAX_SEEN_ID_COUNT);
 }
 
-async function takeNewNotifications({ alertState }: AccountData, user: User): Promise<NotificationTarget[]> {
-  const { items } = (await listNotifications()).data;
+async function consumeNewNotifications(account: AccountData, user: User): Promise<NotificationTarget[]> {
+  const { alertState } = account;
+  const { items } = (await listNotifications(getAuthOptions(account))).data;
   const { seenNotificationIds } = alertState.getState();
   alertState.setState({ seenNotificationIds: mergeSeenIds(items, seenNotificationIds) });
   return items
@@ -26,13 +28,15 @@ async function takeNewNotifications({ alertState }: AccountData, user: User): Pr
     .map(({ id, type, refId }) => ({ type, refId, notificationId: id }));
 }
 
-async function takeNewAppeals({ alertState }: AccountData, user: User): Promise<NotificationTarget[]> {
+async function consumeNewAppeals(account: AccountData, user: User): Promise<NotificationTarget[]> {
+  const { adapters, alertState } = account;
   const { lastPosition } = alertState.getState();
-  if (!lastPosition || !user.notifyAppeals || !user.pushEnabled) {
+  const hasLocationPermission = (await adapters.permissions.getStatus('location')) === 'granted';
+  if (!lastPosition || !hasLocationPermission || !user.notifyAppeals || !user.pushEnabled) {
     return [];
   }
   const query = { ...createAppealQuery(lastPosition, user.appealRadiusKm), limit: APPEAL_PAGE_SIZE };
-  const { items } = (await listAppeals({ query })).data;
+  const { items } = (await listAppeals({ query, ...getAuthOptions(account) })).data;
   const appeals = items.filter((appeal) => getAppealDistanceM(appeal, lastPosition) <= user.appealRadiusKm * 1000);
   const { seenAppealIds } = alertState.getState();
   alertState.setState({ seenAppealIds: mergeSeenIds(appeals, seenAppealIds ?? []) });
@@ -47,6 +51,10 @@ async function takeNewAppeals({ alertState }: AccountData, user: User): Promise<
 /** Shows a system notification, once, for what is new. Its text is fixed, since a lock screen is public. */
 export async function showNewAlerts(account: AccountData, t: TFunction): Promise<void> {
   async function showAlerts(targets: NotificationTarget[]): Promise<void> {
+    // The account may have signed out during the request.
+    if (!account.getToken()) {
+      return;
+    }
     for (const target of targets.slice(0, MAX_ALERTS_PER_KIND)) {
       await account.adapters.systemNotifications.showNotification({
         title: t(`alerts.${target.type}.title`),
@@ -57,9 +65,9 @@ export async function showNewAlerts(account: AccountData, t: TFunction): Promise
   }
 
   try {
-    const user = (await getCurrentUser()).data;
-    await showAlerts(await takeNewNotifications(account, user));
-    await showAlerts(await takeNewAppeals(account, user));
+    const user = (await getCurrentUser(getAuthOptions(account))).data;
+    await showAlerts(await consumeNewNotifications(account, user));
+    await showAlerts(await consumeNewAppeals(account, user));
   } catch (error) {
     // What could not be fetched is still new at the next check.
     if (!(error instanceof ApiError)) {

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 
 import { ApiError } from './apiError';
@@ -25,6 +25,17 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+}
+
+/** Refetches the active queries under each of `rootKeys`, and marks the others as stale. It never rejects. */
+export function invalidateQueries(queryClient: QueryClient, rootKeys: readonly QueryKey[]): Promise<unknown> {
+  return Promise.all(
+    rootKeys.map(async (queryKey) => {
+      // Invalidation alone lets a query's first request finish, although its response may predate the change.
+      await queryClient.cancelQueries({ queryKey });
+      await queryClient.invalidateQueries({ queryKey });
+    }),
+  );
 }
 
 interface PersistenceOptions {

@@ -1,8 +1,10 @@
+import type { QueryKey } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
-import type { Unsubscribe } from '../types/unsubscribe';
 import type { AccountData } from './account';
+import { invalidateQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
+import type { Unsubscribe } from '../types/unsubscribe';
 
 const RECONNECT_DELAY_MS = 5000;
 
@@ -20,22 +22,37 @@ const staleKeysByEvent = {
 
 interface RealtimeOptions {
   token: string;
-  onEvent(): void;
+  /** Called once for each batch of events. */
+  onEvents(): Promise<void>;
   onUnauthenticated(token: string): void;
 }
 
 export function connectRealtime(
   { adapters, queryClient }: AccountData,
-  { token, onEvent, onUnauthenticated }: RealtimeOptions,
+  { token, onEvents, onUnauthenticated }: RealtimeOptions,
 ): Unsubscribe {
   const socket = io(adapters.configuration.apiUrl, { transports: ['websocket'], auth: { token } });
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  const pendingKeys = new Set<QueryKey>();
+  let isRefetching = false;
+
+  // One report can cause hundreds of events. Those that arrive during a refetch share the next one.
+  async function handleEvent(staleKeys: readonly QueryKey[]): Promise<void> {
+    staleKeys.forEach((key) => pendingKeys.add(key));
+    if (isRefetching) {
+      return;
+    }
+    isRefetching = true;
+    while (pendingKeys.size > 0) {
+      const batchKeys = [...pendingKeys];
+      pendingKeys.clear();
+      await Promise.allSettled([invalidateQueries(queryClient, batchKeys), onEvents()]);
+    }
+    isRefetching = false;
+  }
 
   for (const [event, staleKeys] of Object.entries(staleKeysByEvent)) {
-    socket.on(event, () => {
-      staleKeys.forEach((queryKey) => void queryClient.invalidateQueries({ queryKey }));
-      onEvent();
-    });
+    socket.on(event, () => void handleEvent(staleKeys));
   }
 
   // Socket.IO reconnects with back-off after a network failure, but not after the server has closed or refused it.
@@ -54,7 +71,17 @@ export function connectRealtime(
     error.message === 'unauthenticated' ? onUnauthenticated(token) : scheduleReconnect(),
   );
 
+  // The OS drops a suspended app's connection silently, and Socket.IO would detect that only by its ping timeout.
+  const unsubscribeFromLifecycle = adapters.lifecycle.onForegroundChange((isInForeground) => {
+    if (isInForeground) {
+      socket.disconnect();
+      socket.connect();
+    }
+  });
+
   return () => {
+    unsubscribeFromLifecycle();
+    pendingKeys.clear();
     clearTimeout(reconnectTimer);
     socket.disconnect();
   };

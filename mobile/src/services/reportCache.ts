@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
+import { invalidateQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import type { Report, ReportPage } from '../types/api';
 import { getPagedItems } from '../utils/pagination';
@@ -11,7 +12,7 @@ export function findListedReport(queryClient: QueryClient, reportId: string): Re
 }
 
 function updateList(queryClient: QueryClient, updatePage: (page: ReportPage, index: number) => ReportPage): void {
-  // A response that is still on its way predates the change.
+  // The response to a pending request predates the change.
   void queryClient.cancelQueries({ queryKey: queryKeys.reportList });
   queryClient.setQueryData<ReportList>(
     queryKeys.reportList,
@@ -52,7 +53,6 @@ export function evictReport(queryClient: QueryClient, reportId: string): void {
 }
 
 function invalidateDependents(queryClient: QueryClient): void {
-  for (const queryKey of [queryKeys.matches, queryKeys.notifications, queryKeys.appeals, queryKeys.contactRequests]) {
-    void queryClient.invalidateQueries({ queryKey });
-  }
+  const { appeals, contactRequests, matches, notifications } = queryKeys;
+  void invalidateQueries(queryClient, [appeals, contactRequests, matches, notifications]);
 }

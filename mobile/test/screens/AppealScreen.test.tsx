@@ -1,8 +1,8 @@
 import { createFakeAdapters } from '@sightline/fakes';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
-import { buildAppeal, buildOwnOffer, getPostedBodies, STATEMENT } from '../support/people';
+import { apiMock, getPostedBodies } from '../support/apiMock';
+import { buildAppeal, buildOwnOffer, STATEMENT } from '../support/people';
 import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
-import { buildContactRequest, getPostedBodies, mockStateChange } from '../support/people';
+import { apiMock, getPostedBodies, mockStateChange } from '../support/apiMock';
+import { buildContactRequest } from '../support/people';
 import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 

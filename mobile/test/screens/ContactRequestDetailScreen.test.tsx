@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
+import { apiMock, mockStateChange } from '../support/apiMock';
 import { getTimestampInDays } from '../support/factories';
-import { buildContactRequest, mockStateChange } from '../support/people';
+import { buildContactRequest } from '../support/people';
 import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 

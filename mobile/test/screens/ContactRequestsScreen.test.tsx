@@ -7,10 +7,6 @@ import { openScreen, renderApp } from '../support/renderApp';
 
 const PAST_TIMESTAMP = '2027-01-08T11:00:00Z';
 
-function mockRequests(...requestFields) {
-  apiMock.onGet('/contact-requests').reply(200, buildPage(requestFields.map((fields) => buildContactRequest(fields))));
-}
-
 test.each([
   ['Needs your answer', { direction: 'incoming' }],
   ['Awaiting answer', { direction: 'outgoing' }],
@@ -19,7 +15,7 @@ test.each([
   ['No response', { direction: 'outgoing', status: 'expired', expiresAt: PAST_TIMESTAMP }],
   ['Expired', { direction: 'incoming', status: 'expired', expiresAt: PAST_TIMESTAMP }],
 ])('shows "%s" for %j', async (label, fields) => {
-  mockRequests(fields);
+  apiMock.onGet('/contact-requests').reply(200, buildPage([buildContactRequest(fields)]));
   await renderApp();
 
   await openScreen('ContactRequests');
@@ -27,12 +23,12 @@ test.each([
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
-test("Home's button counts only the requests that wait for the user", async () => {
-  mockRequests({}, { id: 'request-2', direction: 'outgoing' }, { id: 'request-3', status: 'declined' });
+test("Home's button counts the unanswered requests of all pages", async () => {
+  apiMock.onGet('/contact-requests').reply(200, buildPage([buildContactRequest()], { unansweredCount: 23 }));
 
   await renderApp();
 
-  expect(await screen.findByLabelText('Contact requests, 1 unanswered')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Contact requests, 23 unanswered')).toBeOnTheScreen();
 });
 
 test('shows the offline state', async () => {

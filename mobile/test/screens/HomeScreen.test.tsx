@@ -1,7 +1,8 @@
 import { createFakeAdapters } from '@sightline/fakes';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
+import { apiMock, getRequestedQueries } from '../support/apiMock';
+import { queueDraft } from '../support/drafts';
 import { buildPage, buildReport } from '../support/factories';
 import { getCurrentRoute, launchApp, renderApp } from '../support/renderApp';
 
@@ -49,6 +50,27 @@ test('loads the next page at the end of the list', async () => {
   await renderApp();
 
   expect(await screen.findByText('261218-X4D9R')).toBeOnTheScreen();
+});
+
+test('requests a short first page, then pages of the maximum size', async () => {
+  const firstPage = buildPage([buildReport()], { totalCount: 1, nextCursor: 'next' });
+  apiMock.onGet('/reports/mine').reply(({ params }) => [200, params.cursor ? buildPage([]) : firstPage]);
+
+  await renderApp();
+
+  await waitFor(() =>
+    expect(getRequestedQueries('/reports/mine')).toEqual([{ limit: '20' }, { cursor: 'next', limit: '100' }]),
+  );
+});
+
+test('lists an incident once while the response to its upload is missing', async () => {
+  mockReports([buildReport({ idempotencyKey: 'draft-1' })]);
+  const { account } = await renderApp();
+  await screen.findByText('270106-7K2QM');
+
+  await act(() => queueDraft(account, 'draft-1'));
+
+  expect(screen.getByText('1 incident')).toBeOnTheScreen();
 });
 
 test('opens a pressed report', async () => {

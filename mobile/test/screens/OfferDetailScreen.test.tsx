@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
-import { buildReceivedOffer, mockStateChange, STATEMENT } from '../support/people';
+import { apiMock, mockStateChange } from '../support/apiMock';
+import { buildReceivedOffer, STATEMENT } from '../support/people';
 import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 import { getSocket } from '../support/socket';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { BackHandler } from 'react-native';
 
 import { ONBOARDING_KEY, TOKEN_KEY } from '../../src/services/sessionKeys';
-import { apiMock } from '../support/apiMock';
+import { apiMock, getPostedBodies } from '../support/apiMock';
 import { buildUser } from '../support/factories';
 import { launchApp, renderApp } from '../support/renderApp';
 
@@ -43,17 +43,13 @@ async function openCodeStep() {
   return app;
 }
 
-function listRequestBodies(url) {
-  return apiMock.history.post.filter((request) => request.url === url).map(({ data }) => JSON.parse(data));
-}
-
 test('the sixth digit signs in', async () => {
   const { adapters } = await openCodeStep();
 
   [...VALID_CODE].forEach((digit, index) => fireEvent.changeText(getCodeCells()[index], digit));
 
   expect(await screen.findByText('No incidents yet')).toBeOnTheScreen();
-  expect(listRequestBodies('/auth/verify')).toEqual([{ email: 'rider@example.org', code: VALID_CODE }]);
+  expect(getPostedBodies('/auth/verify')).toEqual([{ email: 'rider@example.org', code: VALID_CODE }]);
   expect(await adapters.secureStore.getItem(TOKEN_KEY)).toBe('new-token');
 });
 
@@ -63,7 +59,7 @@ test('white space and invisible characters around the address are not sent', asy
   await submitEmail(' Rider@Example.ORG\u200B ');
 
   await screen.findByText('Check your e-mail');
-  expect(listRequestBodies('/auth/code')).toEqual([{ email: 'Rider@Example.ORG' }]);
+  expect(getPostedBodies('/auth/code')).toEqual([{ email: 'Rider@Example.ORG' }]);
 });
 
 test('an incomplete address is refused without a request', async () => {
@@ -72,7 +68,7 @@ test('an incomplete address is refused without a request', async () => {
   await submitEmail('rider@example');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
-  expect(listRequestBodies('/auth/code')).toEqual([]);
+  expect(getPostedBodies('/auth/code')).toEqual([]);
 });
 
 test('a refused code request keeps the address', async () => {
@@ -101,7 +97,7 @@ test.each(['000000', '000 000'])('pasting %j uses up one attempt', async (text) 
   await userEvent.paste(getCodeCells()[0], text);
 
   await screen.findByRole('alert');
-  expect(listRequestBodies('/auth/verify')).toHaveLength(1);
+  expect(getPostedBodies('/auth/verify')).toHaveLength(1);
 });
 
 test('a code that could not be sent is kept for another attempt', async () => {
@@ -123,7 +119,7 @@ test('an incomplete code uses up no attempt', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter all 6 digits of the code.');
-  expect(listRequestBodies('/auth/verify')).toEqual([]);
+  expect(getPostedBodies('/auth/verify')).toEqual([]);
 });
 
 test('the countdown includes the time spent in another app', async () => {
@@ -142,7 +138,7 @@ test('sending a new code restarts the countdown', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
 
   expect(await screen.findByText('Send a new code in 0:30')).toBeOnTheScreen();
-  expect(listRequestBodies('/auth/code')).toHaveLength(2);
+  expect(getPostedBodies('/auth/code')).toHaveLength(2);
 });
 
 test('Change returns to the filled address field', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
-import { buildOwnOffer, mockStateChange, STATEMENT } from '../support/people';
+import { apiMock, mockStateChange } from '../support/apiMock';
+import { buildOwnOffer, STATEMENT } from '../support/people';
 import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 

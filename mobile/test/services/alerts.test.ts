@@ -1,5 +1,5 @@
 import { showNewAlerts } from '../../src/services/alerts';
-import { apiMock, mockNotifications } from '../support/apiMock';
+import { apiMock, getRequestedQueries, mockNotifications } from '../support/apiMock';
 import { buildNotification, buildPage, buildUser } from '../support/factories';
 import { createSignedInServices } from '../support/signedInServices';
 
@@ -62,6 +62,15 @@ describe('notifications', () => {
     expect(await checkAlerts()).toEqual([]);
   });
 
+  test('shows nothing when the account signs out during the check', async () => {
+    apiMock.onGet('/notifications').reply(async () => {
+      await services.session.endSession();
+      return [200, buildPage([buildNotification()])];
+    });
+
+    expect(await checkAlerts()).toEqual([]);
+  });
+
   test('alerts at the next check after being offline', async () => {
     apiMock.onGet('/notifications').networkError();
     await checkAlerts();
@@ -110,11 +119,19 @@ describe('appeals', () => {
     expect(await checkAlerts()).toEqual([]);
   });
 
+  test('sends no position after the location permission was withdrawn', async () => {
+    services.adapters.permissions.statuses.location = 'denied';
+
+    await checkAlerts();
+
+    expect(getRequestedQueries('/appeals')).toEqual([]);
+  });
+
   test.each(['notifyAppeals', 'pushEnabled'])('sends no position while %s is off', async (toggle) => {
     mockUser({ [toggle]: false });
 
     await checkAlerts();
 
-    expect(apiMock.history.get.map(({ url }) => url)).not.toContain('/appeals');
+    expect(getRequestedQueries('/appeals')).toEqual([]);
   });
 });

@@ -17,6 +17,22 @@ export function mockNotifications(notifications) {
   apiMock.onGet('/notifications').reply(200, buildPage(notifications, { unreadCount }));
 }
 
+/** Answers a POST to `postPath` with `resource`, which `getPath` returns from then on. */
+export function mockStateChange(postPath, getPath, resource) {
+  apiMock.onPost(postPath).reply(() => {
+    apiMock.onGet(getPath).reply(200, resource);
+    return [200, resource];
+  });
+}
+
+export function getPostedBodies(path) {
+  return apiMock.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
+}
+
+export function getRequestedQueries(path) {
+  return apiMock.history.get.filter(({ url }) => url === path).map(({ params }) => params);
+}
+
 beforeEach(() => {
   apiMock.reset();
   apiMock.onGet('/users/me').reply(200, buildUser());

@@ -26,6 +26,7 @@ export function buildReport(overrides = {}) {
     id: 'report-1',
     caseNumber: '270106-7K2QM',
     status: 'active',
+    idempotencyKey: null,
     occurredAt: '2027-01-06T17:42:00+01:00',
     lat: 52.52,
     lng: 13.405,

@@ -1,4 +1,3 @@
-import { apiMock } from './apiMock';
 import { getTimestampInDays } from './factories';
 
 export const STATEMENT = 'I was waiting at the lights. The car did not indicate.';
@@ -55,16 +54,4 @@ export function buildContactRequest(overrides = {}) {
     expiresAt: getTimestampInDays(13),
     ...overrides,
   };
-}
-
-/** Answers a POST to `postPath` with `resource`, which `getPath` returns from then on. */
-export function mockStateChange(postPath, getPath, resource) {
-  apiMock.onPost(postPath).reply(() => {
-    apiMock.onGet(getPath).reply(200, resource);
-    return [200, resource];
-  });
-}
-
-export function getPostedBodies(path) {
-  return apiMock.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
 }

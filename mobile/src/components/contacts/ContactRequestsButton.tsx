@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useContactRequestList } from '../../hooks/contactRequests';
-import { getContactState } from '../../utils/contactRequests';
+import { useUnansweredRequestCount } from '../../hooks/contactRequests';
 import { CountBadge } from '../ui/CountBadge';
 import { IconButton } from '../ui/IconButton';
 
@@ -12,8 +11,7 @@ import { IconButton } from '../ui/IconButton';
 export function ContactRequestsButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: requests = [] } = useContactRequestList();
-  const count = requests.filter((request) => getContactState(request) === 'unanswered').length;
+  const count = useUnansweredRequestCount();
   return (
     <View>
       <IconButton

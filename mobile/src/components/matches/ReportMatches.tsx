@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReportMatches } from '../../hooks/matches';
-import { useOnlineQuery } from '../../hooks/useOnlineQuery';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import type { Match, Report } from '../../types/api';
 import { matchIcons } from '../../utils/matches';
-import { getPagedItems } from '../../utils/pagination';
 import { toIncidentTimestamp } from '../../utils/timestamps';
 import { ListRow } from '../ui/ListRow';
 import { NextPageIndicator } from '../ui/NextPageIndicator';
@@ -25,18 +23,18 @@ function MatchRow({ match, report }: { match: Match; report: Report }): ReactNod
       icon={matchIcons[match.reason]}
       title={t(`match.reasons.${match.reason}`)}
       subtitle={`${time} · ${t(`match.distanceBands.${match.distanceBand}`).toLowerCase()}`}
-      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id }, { pop: true })}
     />
   );
 }
 
 export function ReportMatches({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const query = useOnlineQuery(useReportMatches(report.id));
-  const matches = getPagedItems(query.data);
+  const query = useReportMatches(report.id);
+  const matches = query.data;
   const label = report.matchCount > 0 ? t('match.sectionWithCount', { count: report.matchCount }) : t('match.section');
 
-  if (!query.data) {
+  if (!matches) {
     return (
       <Section label={label}>
         <SectionFallback query={query} />

@@ -11,20 +11,8 @@ import type {
   WitnessStatement,
 } from '../../types/reportExport';
 import { listAvailableSections } from '../../utils/exportSource';
+import { fetchAllItems } from '../../utils/pagination';
 import type { AccountData } from '../account';
-
-async function fetchAllPages<Item>(
-  fetchPage: (query: { cursor?: string }) => Promise<{ data: { items: Item[]; nextCursor: string | null } }>,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | undefined;
-  do {
-    const { data } = await fetchPage({ cursor });
-    items.push(...data.items);
-    cursor = data.nextCursor ?? undefined;
-  } while (cursor);
-  return items;
-}
 
 // Images are loaded one after another, since each is decoded at its full size.
 async function loadExhibits(account: AccountData, source: ExportSource): Promise<PhotoExhibit[]> {
@@ -36,7 +24,7 @@ async function loadExhibits(account: AccountData, source: ExportSource): Promise
 }
 
 async function loadStatements(account: AccountData, reportId: string): Promise<WitnessStatement[]> {
-  const offers = await fetchAllPages((query) => listReceivedOffers({ path: { id: reportId }, query }));
+  const offers = await fetchAllItems((request) => listReceivedOffers({ ...request, path: { id: reportId } }));
   const statements: WitnessStatement[] = [];
   for (const offer of offers) {
     const imageUris: string[] = [];
@@ -49,12 +37,12 @@ async function loadStatements(account: AccountData, reportId: string): Promise<W
 }
 
 async function loadMatches(reportId: string): Promise<Match[]> {
-  const matches = await fetchAllPages((query) => listReportMatches({ path: { id: reportId }, query }));
+  const matches = await fetchAllItems((request) => listReportMatches({ ...request, path: { id: reportId } }));
   return matches.sort((a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt));
 }
 
 async function loadContacts(reportId: string): Promise<ContactRequest[]> {
-  const requests = await fetchAllPages((query) => listContactRequests({ query }));
+  const requests = await fetchAllItems((request) => listContactRequests(request));
   return requests.filter((request) => request.reportId === reportId && request.otherDetail !== null);
 }
 

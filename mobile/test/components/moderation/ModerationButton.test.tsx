@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock } from '../../support/apiMock';
+import { apiMock, getPostedBodies } from '../../support/apiMock';
 import { buildMatch, buildPage, buildReport } from '../../support/factories';
-import { buildAppeal, buildContactRequest, buildReceivedOffer, getPostedBodies } from '../../support/people';
+import { buildAppeal, buildContactRequest, buildReceivedOffer } from '../../support/people';
 import { pressButton } from '../../support/pressButton';
 import { openScreen, renderApp } from '../../support/renderApp';
 

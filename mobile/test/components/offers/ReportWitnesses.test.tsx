@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock } from '../../support/apiMock';
+import { apiMock, mockStateChange } from '../../support/apiMock';
 import { buildPage, buildReport, getTimestampInDays } from '../../support/factories';
-import { buildReceivedOffer, mockStateChange } from '../../support/people';
+import { buildReceivedOffer } from '../../support/people';
 import { pressButton } from '../../support/pressButton';
 import { getCurrentRoute, openScreen, renderApp } from '../../support/renderApp';
 
