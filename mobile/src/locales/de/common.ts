@@ -13,7 +13,7 @@ export const common = {
   openSettings: 'Einstellungen öffnen',
   copied: 'Kopiert',
   offlineTitle: 'Du bist offline',
-  offlineMessage: 'Dafür brauchst du eine Verbindung. Es wird geladen, sobald du wieder online bist.',
+  offlineMessage: 'Dafür brauchst du eine Verbindung. Der Inhalt lädt, sobald du wieder online bist.',
   offlineBanner: 'Du bist offline. Erfassen geht trotzdem.',
   loadFailedTitle: 'Laden fehlgeschlagen',
   goneMessage: 'Der Eintrag wurde inzwischen geändert oder gelöscht.',

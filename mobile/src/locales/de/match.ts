@@ -24,8 +24,8 @@ export const match = {
   time: 'Zeit',
   approximateTime: 'Gegen {{time}}',
   vehicle: 'Fahrzeug',
-  distance: 'Abstand',
-  theirDescription: 'Die andere Beschreibung',
+  distance: 'Distanz',
+  theirDescription: 'Was die Person schreibt',
   descriptionNotShared: 'Die Person teilt ihre Beschreibung nicht.',
   ownReport: 'Deine Meldung',
   contactNotice:

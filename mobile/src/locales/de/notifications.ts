@@ -13,7 +13,7 @@ export const notifications = {
   plate: { title: 'Gleiches Kennzeichen', message: 'Jemand hat das Fahrzeug aus {{caseNumber}} ebenfalls gemeldet.' },
   proximity: {
     title: 'In der Nähe, gleiche Zeit',
-    message: 'Nahe bei {{caseNumber}} wurde ein weiterer Vorfall gemeldet.',
+    message: 'In der Nähe deines Vorfalls {{caseNumber}} wurde ein weiterer gemeldet.',
   },
   offer: { title: 'Neue Zeugenaussage', message: 'Lies die Aussage zu {{caseNumber}}.' },
   request: {

@@ -22,9 +22,9 @@ export const offers = {
     retry_one: 'Foto erneut senden',
     retry_other: 'Fotos erneut senden',
     skip: 'Weglassen',
-    discardTitle: 'Ohne die Fotos verlassen?',
+    discardTitle: 'Fotos nicht senden?',
     discardMessage: 'Deine Aussage ist angekommen. Nicht gesendete Fotos lassen sich später nicht ergänzen.',
-    discard: 'Verlassen',
+    discard: 'Fotos verwerfen',
   },
   own: {
     listTitle: 'Meine Aussagen',
@@ -40,7 +40,7 @@ export const offers = {
     withdraw: 'Zurückziehen',
     withdrawTitle: 'Aussage zurückziehen?',
     withdrawMessage:
-      'Text und Fotos werden gelöscht, und die meldende Person sieht sie hier nicht mehr. Sie zählt trotzdem als deine eine Aussage: Du kannst auf diesen Aufruf nicht erneut antworten.',
+      'Text und Fotos werden gelöscht, und die meldende Person sieht sie hier nicht mehr. Pro Aufruf ist nur eine Aussage möglich: Du kannst danach nicht erneut antworten.',
     withdrawConfirm: 'Aussage zurückziehen',
     withdrawn: 'Aussage zurückgezogen',
     contactNotice: 'Die Polizei muss Zeugen erreichen können. Kontaktdaten seht ihr erst, wenn beide zustimmen.',
@@ -55,7 +55,7 @@ export const offers = {
     witness: 'Zeuge {{number}}',
     quote: '„{{statement}}“',
     thank: 'Danke sagen',
-    thanked: 'Bedankt',
+    thanked: 'Du hast dich bedankt',
     thanksSent: 'Dank gesendet',
     contactNotice:
       'Die Polizei muss Zeugen erreichen können. Kontaktdaten seht ihr erst, wenn beide zustimmen. Wir können nicht prüfen, wer das geschrieben hat.',

@@ -1,7 +1,8 @@
 export const signIn = {
   welcome: {
     title: 'Bei Sightline anmelden',
-    message: 'Statt eines Passworts bekommst du einen Code per E-Mail. Bist du neu, entsteht dabei dein Konto.',
+    message:
+      'Statt eines Passworts bekommst du einen Code per E-Mail. Wenn du neu bist, legen wir dabei dein Konto an.',
   },
   expired: {
     title: 'Bitte melde dich erneut an',
@@ -9,7 +10,7 @@ export const signIn = {
       'Dieses Handy wurde abgemeldet. Darauf ist nichts verloren gegangen: Mit derselben Adresse machst du weiter, wo du warst.',
   },
   code: {
-    title: 'Sieh in dein Postfach',
+    title: 'Schau in dein Postfach',
     message: 'Wir haben dir einen 6-stelligen Code geschickt. Er gilt 10 Minuten.',
   },
   emailLabel: 'E-Mail-Adresse',
