@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { OperatorContactRow } from '../components/settings/OperatorContactRow';
 import { ListRow } from '../components/ui/ListRow';
-import { Notice } from '../components/ui/Notice';
 import { RowGroup } from '../components/ui/RowGroup';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -28,6 +27,14 @@ const SECTIONS = [
       { name: 'appeal', icon: 'megaphone' },
       { name: 'statement', icon: 'eye' },
       { name: 'contact', icon: 'chatbubbles' },
+    ],
+  },
+  {
+    name: 'risks',
+    tone: 'warning',
+    topics: [
+      { name: 'driver', icon: 'car' },
+      { name: 'content', icon: 'create' },
     ],
   },
   {
@@ -60,9 +67,6 @@ export function PrivacyScreen(): ReactNode {
                 />
               ))}
             </RowGroup>
-            {section.name === 'shared' && (
-              <Notice icon="create" tone="warning" message={t('settings.privacy.maskingNote')} />
-            )}
           </Section>
         ))}
         <RowGroup>

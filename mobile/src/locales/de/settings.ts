@@ -17,8 +17,8 @@ export const settings = {
     discardMessage: 'Du hast es noch nicht gespeichert.',
   },
   alerts: {
-    section: 'Hinweise',
-    all: 'Hinweise erlauben',
+    section: 'Mitteilungen',
+    all: 'Mitteilungen erhalten',
     matches: 'Treffer',
     appeals: 'Aufrufe in der Nähe',
     radius: 'Umkreis',
@@ -26,7 +26,7 @@ export const settings = {
     decreaseRadius: 'Umkreis verkleinern',
     increaseRadius: 'Umkreis vergrößern',
     delayNote:
-      'Ist Sightline geschlossen, kann dein Handy Hinweise verzögern, manchmal um Stunden. Treffer, Aussagen und Kontaktanfragen stehen immer unter Mitteilungen.',
+      'Ist Sightline geschlossen, kann dein Handy Mitteilungen verzögern, manchmal um Stunden. Treffer, Aussagen und Kontaktanfragen findest du immer in der App.',
   },
   dataExport: {
     title: 'Meine Daten exportieren',
@@ -59,7 +59,7 @@ export const settings = {
         message: 'Mit Fotos, Aufnahmen, Treffern und Aussagen. Prüflinks funktionieren nicht mehr.',
       },
       statements: {
-        title: 'Was du anderen gegeben hast',
+        title: 'Was du mit anderen geteilt hast',
         message: 'Deine eigenen Aussagen und die Kontaktdaten, die du geteilt hast.',
       },
       phone: {
@@ -78,7 +78,12 @@ export const settings = {
   },
   privacy: {
     title: 'Was andere sehen',
-    sections: { hidden: 'Das sehen andere nie', shared: 'Was sie wann sehen', stored: 'Wo deine Daten liegen' },
+    sections: {
+      hidden: 'Das zeigen wir anderen nie',
+      shared: 'Was sie wann sehen',
+      risks: 'Was sie herausfinden könnten',
+      stored: 'Wo deine Daten liegen',
+    },
     topics: {
       identity: { title: 'Wer du bist', message: 'Weder deine Anmeldeadresse noch dein Pseudonym.' },
       position: { title: 'Wo und wann genau', message: 'Orte und Zeiten sind für andere immer gerundet.' },
@@ -105,10 +110,20 @@ export const settings = {
         title: 'Wenn ihr beide Kontakt wollt',
         message: 'Ihr seht jeweils die eine E-Mail-Adresse oder Telefonnummer, die die andere Seite gewählt hat.',
       },
+      driver: {
+        title: 'Wenn die Person am Steuer Sightline nutzt',
+        message:
+          'Meldet sie ihr eigenes Kennzeichen, erfährt sie, dass es gemeldet wurde, und die ungefähre Zeit. Mit mehreren Meldungen lässt sich der Ort eingrenzen.',
+      },
+      content: {
+        title: 'Aus deinen Texten und Fotos',
+        message:
+          'E-Mail-Adressen und Rufnummern blenden wir aus, in Meldungen auch Kennzeichen. Namen und Anschriften erkennen wir nicht, lass sie also weg. Ein Foto zu einer Aussage zeigt, wo du standest.',
+      },
       server: {
         title: 'Auf unserem Server',
         message:
-          'Deine Meldungen mit genauem Ort, Fotos und Transkripten, die wir als Betreiber lesen können. Von Kennzeichen und deiner Anmeldeadresse speichern wir nur einen Prüfwert.',
+          'Deine Meldungen mit genauem Ort, Fotos und Transkripten, die wir als Betreiber lesen können. Von Kennzeichen und deiner Anmeldeadresse speichern wir nur einen Prüfwert, der ohne unseren geheimen Schlüssel nichts verrät.',
       },
       phone: {
         title: 'Nur auf diesem Handy',
@@ -121,7 +136,5 @@ export const settings = {
           'Karten kommen von Google, das dabei erfährt, welches Gebiet du ansiehst. Für Aufrufe erhalten wir deinen Standort auf etwa 1 km gerundet und speichern ihn nicht.',
       },
     },
-    maskingNote:
-      'E-Mail-Adressen und Telefonnummern blenden wir in deinen Texten aus, in Beschreibungen auch Kennzeichen. Namen und Anschriften erkennen wir nicht, lass sie also weg.',
   },
 };

@@ -78,7 +78,12 @@ export const settings = {
   },
   privacy: {
     title: 'What others can see',
-    sections: { hidden: 'Other users never see', shared: 'What they see, and when', stored: 'Where your data is' },
+    sections: {
+      hidden: 'Never shown to other users',
+      shared: 'What they see, and when',
+      risks: 'What they could work out',
+      stored: 'Where your data is',
+    },
     topics: {
       identity: { title: 'Who you are', message: 'Not your sign-in address, and not even your pseudonym.' },
       position: { title: 'Exactly where and when', message: 'Places and times are always rounded for others.' },
@@ -104,10 +109,20 @@ export const settings = {
         title: 'When you both agree to contact',
         message: 'Each of you sees the one e-mail address or phone number that the other chose.',
       },
+      driver: {
+        title: 'If the driver uses Sightline',
+        message:
+          'By reporting their own plate, they can learn that it was reported and roughly when. Repeated reports can narrow down the place.',
+      },
+      content: {
+        title: 'From your words and photos',
+        message:
+          'We hide e-mail addresses and phone numbers, and plates in descriptions. We cannot recognise names or home addresses, so leave them out. A witness’s photo shows where they stood.',
+      },
       server: {
         title: 'On our server',
         message:
-          'Your reports with their exact place, photos and transcripts, which we as the operator can read. Plates and your sign-in address are stored only as a fingerprint.',
+          'Your reports with their exact place, photos and transcripts, which we as the operator can read. Plates and your sign-in address are stored only as a fingerprint, which only our secret key can trace back.',
       },
       phone: {
         title: 'Only on this phone',
@@ -120,7 +135,5 @@ export const settings = {
           'Maps come from Google, which learns what area you look at. To find appeals, we receive your position rounded to about 1 km, and do not keep it.',
       },
     },
-    maskingNote:
-      'We hide e-mail addresses and phone numbers in what you write, and plates in descriptions. We cannot recognise names or home addresses, so leave them out.',
   },
 };
