@@ -3,6 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
+import { getPhotoFileName, getWitnessPhotoFileName } from '../services/reportExport/fileNames';
 import { sharePhoto, shareRecording } from '../services/reportExport/mediaFiles';
 import { sharePdf } from '../services/reportExport/sharePdf';
 import { obtainVerificationUrl, revokeVerificationUrl } from '../services/reportExport/verificationLink';
@@ -49,6 +50,7 @@ export function useExportForm(): UseFormReturn<ExportOptions> {
 interface ExportActions {
   sharePdf(options: ExportOptions): Promise<void>;
   sharePhoto(photo: AnyPhoto, index: number): Promise<void>;
+  shareWitnessPhoto(photo: AnyPhoto, witnessNumber: number, index: number): Promise<void>;
   shareRecording(audio: AudioFile | VoiceAttachment, index: number): Promise<void>;
 }
 
@@ -57,7 +59,9 @@ export function useExportActions(source: ExportSource): ExportActions {
   const { i18n } = useServices();
   return {
     sharePdf: (options) => sharePdf(account, { source, options, i18n }),
-    sharePhoto: (photo, index) => sharePhoto(account, { source, photo, index }),
+    sharePhoto: (photo, index) => sharePhoto(account, photo, getPhotoFileName(source, index)),
+    shareWitnessPhoto: (photo, witnessNumber, index) =>
+      sharePhoto(account, photo, getWitnessPhotoFileName(source, witnessNumber, index)),
     shareRecording: (audio, index) => shareRecording(account, { source, audio, index }),
   };
 }

@@ -13,3 +13,8 @@ export function calculateDistanceM(from: Position, to: Position): number {
     Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** Five decimals resolve about 1 m. */
+export function formatCoordinates({ lat, lng }: Position): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

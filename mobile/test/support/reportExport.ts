@@ -3,7 +3,6 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { apiMock } from './apiMock';
 import { buildReport } from './factories';
 import { openScreen, renderApp } from './renderApp';
-import { createDraft } from '../../src/services/drafts';
 
 export const VERIFICATION_URL = 'https://sightline.example.org/verification/token-1';
 /** What the fake image codec reads as a photo. */
@@ -22,17 +21,7 @@ export async function storeLocalPhoto({ adapters, storage }) {
   return photo;
 }
 
-export async function storePendingDraft(account, values = {}) {
-  await createDraft(account, 'draft-1', {
-    description: 'Pulled out of a side street without looking.',
-    location: { lat: 52.52, lng: 13.405, source: 'map' },
-    ...values,
-  });
-  const draft = account.drafts.getState()['draft-1'];
-  await account.drafts.saveRecord({ ...draft, status: 'pending_upload', queuedAtMs: Date.now() });
-}
-
-export function mockExportApi({ fileTransfer }) {
+function mockExportApi({ fileTransfer }) {
   apiMock.onPost('/reports/report-1/verification-link').reply(201, { url: VERIFICATION_URL });
   apiMock.onDelete('/reports/report-1/verification-link').reply(204);
   fileTransfer.handleDownload = () => ({ status: 200, content: PHOTO_CONTENT });
@@ -53,7 +42,7 @@ export async function renderExport(reportFields) {
 
 /** Presses the button called `name`, and returns the file that reaches the share sheet. A fake PDF holds its HTML. */
 export async function shareFile({ documents }, name) {
-  await userEvent.press(screen.getByRole('button', { name }));
+  await userEvent.press(await screen.findByRole('button', { name }));
   await waitFor(() => expect(documents.sharedFiles).toHaveLength(1));
   await waitFor(() => expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled());
   const { path, mimeType, content } = documents.sharedFiles.pop();

@@ -8,12 +8,14 @@ import { MissingPlateCard } from './MissingPlateCard';
 import { SectionToggles } from './SectionToggles';
 import { SharePdfFooter } from './SharePdfFooter';
 import { VerificationLinkSection } from './VerificationLinkSection';
+import { WitnessPhotoSection } from './WitnessPhotoSection';
 import type { ExportSource } from '../../types/reportExport';
 import { Notice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 
 export function ExportForm({ source }: { source: ExportSource }): ReactNode {
   const { t } = useTranslation();
+  const { report } = source;
   return (
     <>
       <ScrollContent>
@@ -28,7 +30,8 @@ export function ExportForm({ source }: { source: ExportSource }): ReactNode {
         <SectionToggles source={source} />
         <DetailFields />
         <FileSection source={source} />
-        {source.report && <VerificationLinkSection report={source.report} />}
+        {report && report.offerCount > 0 && <WitnessPhotoSection source={source} reportId={report.id} />}
+        {report && <VerificationLinkSection report={report} />}
       </ScrollContent>
       <SharePdfFooter source={source} />
     </>

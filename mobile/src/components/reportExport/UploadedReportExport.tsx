@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportForm } from './ExportForm';
-import { useReportUploads } from '../../hooks/mediaUploads';
+import { useReportMedia } from '../../hooks/mediaUploads';
 import { useReport, useReportPlate } from '../../hooks/reports';
 import { useVoiceNotes } from '../../hooks/voiceNotes';
 import { hasErrorCode } from '../../services/apiError';
@@ -31,7 +31,7 @@ export function UploadedReportExport({ reportId }: { reportId: string }): ReactN
 
 function LoadedReportExport({ report }: { report: Report }): ReactNode {
   const plate = useReportPlate(report);
-  const uploads = useReportUploads(report.id);
+  const { uploads, ...media } = useReportMedia(report);
   const voiceNotes = useVoiceNotes();
-  return <ExportForm source={createReportSource(report, { plate, uploads, voiceNotes })} />;
+  return <ExportForm source={createReportSource({ ...report, ...media }, { plate, uploads, voiceNotes })} />;
 }

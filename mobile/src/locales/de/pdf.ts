@@ -12,7 +12,7 @@ export const pdf = {
     title: 'Zeit und Ort',
     time: 'Datum und Ortszeit',
     coordinates: 'Koordinaten',
-    coordinatesValue: '{{latitude}}, {{longitude}} (Breite, Länge; WGS 84)',
+    coordinatesValue: '{{coordinates}} (Breite, Länge; WGS 84)',
     landmark: 'Straße oder Ortsangabe',
   },
   vehicle: {

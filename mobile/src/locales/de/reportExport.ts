@@ -1,8 +1,9 @@
 export const reportExport = {
   title: 'Export für die Polizei',
-  draftNote: 'Du kannst sie schon exportieren. Fallnummer und Prüflink gibt es nach dem Hochladen.',
+  draftNote: 'Du kannst die Meldung schon exportieren. Fallnummer und Prüflink gibt es nach dem Hochladen.',
   policeTitle: 'Sightline informiert die Polizei nicht',
-  policeMessage: 'Reiche das selbst ein. Manche Fristen betragen nur 14 Tage, warte also nicht auf einen Treffer.',
+  policeMessage:
+    'Die Anzeige musst du selbst erstatten. Manche Fristen betragen nur 14 Tage, warte also nicht auf einen Treffer.',
   contentSection: 'Ins PDF aufnehmen',
   sections: {
     photos: { title: 'Fotos', subtitle_one: '1 nummerierte Anlage', subtitle_other: '{{count}} nummerierte Anlagen' },
@@ -17,8 +18,8 @@ export const reportExport = {
       subtitle_one: '1 Meldung von jemand anderem',
       subtitle_other: '{{count}} Meldungen von anderen',
     },
-    contacts: { title: 'Kontaktdaten anderer', subtitle: 'Frag sie vorher' },
-    verificationLink: { title: 'Prüflink', subtitle: 'Zeigt, wann du es erfasst hast' },
+    contacts: { title: 'Kontaktdaten anderer', subtitle: 'Bitte vorher um Erlaubnis' },
+    verificationLink: { title: 'Prüflink', subtitle: 'Belegt den Zeitpunkt der Meldung' },
   },
   incident: {
     section: 'Mehr zum Vorfall',
@@ -47,6 +48,11 @@ export const reportExport = {
     noAudio: 'Nur das Transkript wurde gespeichert',
     note: 'Onlinewachen verlangen Fotos und Aufnahmen oft als einzelne Dateien.',
   },
+  witnessPhotos: {
+    section: 'Fotos von Zeugen teilen',
+    photo: 'Zeuge {{witnessNumber}}, Foto {{number}}',
+    exhibit: 'Anlage Z{{witnessNumber}}.{{number}} in voller Größe',
+  },
   link: {
     section: 'Prüflink',
     explanation:
@@ -63,8 +69,8 @@ export const reportExport = {
     revoked: 'Link widerrufen',
   },
   sharePdf: 'PDF teilen',
-  offline: 'Du bist offline. Versuch es später oder schalte die Punkte unter „Ins PDF aufnehmen“ aus.',
-  discardTitle: 'Ohne PDF verlassen?',
+  offline: 'Du bist offline. Versuche es später oder schalte die Punkte unter „Ins PDF aufnehmen“ aus.',
+  discardTitle: 'Export ohne PDF verlassen?',
   discardMessage: 'Deine Ergänzungen zum Vorfall gehen verloren. Deine eigenen Angaben bleiben.',
   discard: 'Verlassen',
 };

@@ -12,7 +12,7 @@ export const pdf = {
     title: 'Time and place',
     time: 'Date and local time',
     coordinates: 'Coordinates',
-    coordinatesValue: '{{latitude}}, {{longitude}} (latitude, longitude; WGS 84)',
+    coordinatesValue: '{{coordinates}} (latitude, longitude; WGS 84)',
     landmark: 'Street or landmark',
   },
   vehicle: {

@@ -47,6 +47,11 @@ export const reportExport = {
     noAudio: 'Only the transcript was saved',
     note: 'Police portals often ask for photos and recordings as separate files.',
   },
+  witnessPhotos: {
+    section: 'Share witness photos',
+    photo: 'Witness {{witnessNumber}}, photo {{number}}',
+    exhibit: 'Exhibit W{{witnessNumber}}.{{number}} in full size',
+  },
   link: {
     section: 'Verification link',
     explanation:

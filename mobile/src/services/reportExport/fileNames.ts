@@ -16,6 +16,10 @@ export function getPhotoFileName(source: ExportSource, photoIndex: number): stri
   return `${getBaseName(source)}-photo-${photoIndex + 1}.jpg`;
 }
 
+export function getWitnessPhotoFileName(source: ExportSource, witnessNumber: number, photoIndex: number): string {
+  return `${getBaseName(source)}-witness-${witnessNumber}-photo-${photoIndex + 1}.jpg`;
+}
+
 export function getRecordingFileName(source: ExportSource, recordingIndex: number, audioFormat: AudioFormat): string {
   return `${getBaseName(source)}-audio-${recordingIndex + 1}.${audioFormat}`;
 }

@@ -1,4 +1,4 @@
-import { getPhotoFileName, getRecordingFileName } from './fileNames';
+import { getRecordingFileName } from './fileNames';
 import type { FilePath } from '../../adapters/storage';
 import type { AudioFile } from '../../stores/voiceNotes';
 import type { VoiceAttachment } from '../../types/api';
@@ -36,11 +36,8 @@ export async function loadPrintImage(account: AccountData, photo: AnyPhoto): Pro
   }
 }
 
-export async function sharePhoto(
-  account: AccountData,
-  { source, photo, index }: { source: ExportSource; photo: AnyPhoto; index: number },
-): Promise<void> {
-  const path = account.storage.getCachePath(getPhotoFileName(source, index));
+export async function sharePhoto(account: AccountData, photo: AnyPhoto, fileName: string): Promise<void> {
+  const path = account.storage.getCachePath(fileName);
   await writePhoto(account, photo, path);
   await account.adapters.documents.shareFile(path, 'image/jpeg');
 }

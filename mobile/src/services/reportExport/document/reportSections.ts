@@ -9,6 +9,7 @@ import {
   renderUserText,
 } from './elements';
 import type { ExportFields, ReportDocument } from '../../../types/reportExport';
+import { formatCoordinates } from '../../../utils/geo';
 import { html, type HtmlContent, SafeHtml } from '../../../utils/html';
 import { describeVehicle } from '../../../utils/vehicles';
 
@@ -28,12 +29,12 @@ export function buildReporterSection(fields: ExportFields, { t }: DocumentContex
 
 export function buildIncidentSection({ source, fields }: ReportDocument, context: DocumentContext): DocumentSection {
   const { t, formatInstant } = context;
-  const coordinates = { latitude: source.lat.toFixed(5), longitude: source.lng.toFixed(5) };
+  const coordinates = formatCoordinates(source);
   return {
     title: t('pdf.incident.title'),
     content: renderFieldTable([
       [t('pdf.incident.time'), html`<strong>${formatInstant(source.occurredAt)}</strong>`],
-      [t('pdf.incident.coordinates'), t('pdf.incident.coordinatesValue', coordinates)],
+      [t('pdf.incident.coordinates'), t('pdf.incident.coordinatesValue', { coordinates })],
       [t('pdf.incident.landmark'), renderFillableText(fields.landmark)],
     ]),
   };
