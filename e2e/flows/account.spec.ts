@@ -1,21 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { createUniqueEmail, evaluateOnDevice, expect, launchApp, readSignInCode, test } from '../support';
+import { createUniqueEmail, evaluateOnDevice, expect, launchApp, test } from '../support';
 import { shareFile } from '../support/reportExport';
-
-async function requestCode(page: Page, email: string): Promise<string> {
-  await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(page.getByLabel('Digit of the code').first()).toBeFocused();
-  return readSignInCode(email.trim().toLowerCase());
-}
+import { requestCode, skipOnboarding } from '../support/signIn';
 
 async function openSettings(page: Page): Promise<void> {
   await launchApp(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
 }
 
-test('a new user reads the introduction, signs in and has no incidents yet', async ({ page }) => {
+test('a new user reads the introduction, signs in and is offered to record a first incident', async ({ page }) => {
   await launchApp(page);
   for (const name of ['Record it in seconds', 'Find who else saw it', 'Stay anonymous']) {
     await expect(page.getByRole('heading', { name })).toBeInViewport();
@@ -25,7 +19,8 @@ test('a new user reads the introduction, signs in and has no incidents yet', asy
 
   await page.keyboard.type(await requestCode(page, createUniqueEmail()));
 
-  await expect(page.getByText('No incidents yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No incidents yet' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Record incident' })).toBeVisible();
 });
 
 test('a code pasted with spaces signs in to the account of an address typed in capitals', async ({
@@ -35,8 +30,7 @@ test('a code pasted with spaces signs in to the account of an address typed in c
   const account = await createAccount();
   const report = await account.createReport();
   await launchApp(page);
-  await page.getByRole('button', { name: 'Skip' }).click();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await skipOnboarding(page);
 
   const code = await requestCode(page, ` ${account.email.toUpperCase()}`);
   await page.keyboard.insertText(` ${code.slice(0, 3)} ${code.slice(3)} `);

@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { configureDevice, expect, isApiUrl, launchApp, offsetPosition, test } from '../support';
+import {
+  configureDevice,
+  createUniqueEmail,
+  evaluateOnDevice,
+  expect,
+  isApiUrl,
+  launchApp,
+  offsetPosition,
+  test,
+} from '../support';
+import { requestCode, skipOnboarding } from '../support/signIn';
 
 /** Saves a report through the form, and opens it. */
 async function recordIncident(page: Page, plate = '') {
@@ -17,27 +27,40 @@ function setDevicePosition(page: Page, position) {
   return configureDevice(page, (device, fix) => (device.location.currentFix = fix), { ...position, accuracyM: 8 });
 }
 
-test('a new account is offered to record its first incident', async ({ user: { page } }) => {
-  await launchApp(page);
+test('two users sign in, report two spellings of one plate and are both notified without a refresh', async ({
+  page: firstPage,
+  otherPage: secondPage,
+}) => {
+  for (const page of [firstPage, secondPage]) {
+    await launchApp(page);
+    await skipOnboarding(page);
+    await page.keyboard.type(await requestCode(page, createUniqueEmail()));
+  }
+  await recordIncident(firstPage, 'B-AB 123');
+  await expect(firstPage.getByText('No matches yet')).toBeVisible();
 
-  await expect(page.getByRole('heading', { name: 'No incidents yet' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Record incident' })).toBeVisible();
-});
+  await recordIncident(secondPage, 'bab123');
 
-test('two spellings of one plate notify both reporters without a refresh', async ({ user, otherUser }) => {
-  await launchApp(user.page);
-  await launchApp(otherUser.page);
-  await recordIncident(user.page, 'B-AB 123');
-  await expect(user.page.getByText('No matches yet')).toBeVisible();
-
-  await recordIncident(otherUser.page, 'bab123');
-
-  for (const { page } of [user, otherUser]) {
+  for (const page of [firstPage, secondPage]) {
     await expect(page.getByRole('button', { name: 'Same plate' })).toBeVisible();
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('tab', { name: 'Notifications, 1 unread' }).click();
     await expect(page.getByText('Same plate reported')).toBeVisible();
   }
+});
+
+test('a match arrives live after a return from the background', async ({ user, page, createAccount, plate }) => {
+  const report = await user.createReport({ plate });
+  await launchApp(page);
+  await evaluateOnDevice(page, ({ lifecycle }) => lifecycle.setForeground(false));
+  await evaluateOnDevice(page, ({ lifecycle }) => lifecycle.setForeground(true));
+  await page.getByRole('button', { name: report.caseNumber }).click();
+  await expect(page.getByText('No matches yet')).toBeVisible();
+
+  const otherReporter = await createAccount();
+  await otherReporter.createReport({ plate });
+
+  await expect(page.getByRole('button', { name: 'Same plate' })).toBeVisible();
 });
 
 test("a match reveals neither the other reporter's pseudonym nor their coordinates", async ({

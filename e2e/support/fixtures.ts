@@ -36,7 +36,9 @@ interface TestFixtures {
   createAccount: () => Promise<TestAccount>;
   /** Signed in on `page`. In a test without this fixture, `page` is a fresh installation. */
   user: TestUser;
-  /** Signed in on a second phone. */
+  /** A second phone. In a test without `otherUser`, it is a fresh installation. */
+  otherPage: Page;
+  /** Signed in on `otherPage`. */
   otherUser: TestUser;
 }
 
@@ -56,11 +58,13 @@ export const test = base.extend<TestOptions & TestFixtures, { photos: Blob[] }>(
 
   user: async ({ page, createAccount }, provide) => provide(await signIn(page, await createAccount())),
 
-  otherUser: async ({ browser, position, fontScale, createAccount }, provide) => {
+  otherUser: async ({ otherPage, createAccount }, provide) => provide(await signIn(otherPage, await createAccount())),
+
+  otherPage: async ({ browser, position, fontScale }, provide) => {
     const context = await browser.newContext();
     const page = await context.newPage();
     const pageErrors = await preparePhone(page, position, fontScale);
-    await provide(await signIn(page, await createAccount()));
+    await provide(page);
     await context.close();
     expect(pageErrors, "uncaught errors in the other user's app").toEqual([]);
   },
