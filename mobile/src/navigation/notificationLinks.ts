@@ -1,21 +1,22 @@
 import { useCallback, useEffect } from 'react';
 
+import { navigationRef } from './navigationRef';
 import type { NotificationTarget } from '../adapters/notifications';
 import { useMarkNotificationRead } from '../hooks/notifications';
 import { useAdapters } from '../hooks/useServices';
-import { navigationRef } from './navigationRef';
 
+/** Without `pop`, a screen that is already open would move to the top, and the native stack cannot reorder screens. */
 function navigateToTarget({ type, refId }: NotificationTarget): void {
   switch (type) {
     case 'match':
-      return navigationRef.navigate('MatchDetail', { matchId: refId });
+      return navigationRef.navigate('MatchDetail', { matchId: refId }, { pop: true });
     case 'witness_offer':
-      return navigationRef.navigate('OfferDetail', { offerId: refId });
+      return navigationRef.navigate('OfferDetail', { offerId: refId }, { pop: true });
     case 'contact_request':
     case 'contact_accepted':
-      return navigationRef.navigate('ContactRequestDetail', { contactRequestId: refId });
+      return navigationRef.navigate('ContactRequestDetail', { contactRequestId: refId }, { pop: true });
     case 'appeal':
-      return navigationRef.navigate('Appeal', { appealId: refId });
+      return navigationRef.navigate('Appeal', { appealId: refId }, { pop: true });
   }
 }
 

@@ -5,5 +5,5 @@ import { ReportDetailScreen } from '../screens/ReportDetailScreen';
 
 export const reportScreens = {
   ReportDetail: createNativeStackScreen({ screen: ReportDetailScreen, getId: ({ params }) => params.reportId }),
-  MatchDetail: MatchDetailScreen,
+  MatchDetail: createNativeStackScreen({ screen: MatchDetailScreen, getId: ({ params }) => params.matchId }),
 };

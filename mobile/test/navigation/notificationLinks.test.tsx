@@ -1,7 +1,10 @@
 import { createFakeAdapters } from '@sightline/fakes';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { getCurrentRoute, renderApp } from '../support/renderApp';
+import { apiMock } from '../support/apiMock';
+import { buildMatch } from '../support/factories';
+import { pressButton } from '../support/pressButton';
+import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 
 test('opens the screen of a tapped system notification', async () => {
   const { adapters } = await renderApp();
@@ -20,4 +23,30 @@ test('opens the screen of the system notification that launched the app', async 
   await renderApp({ adapters });
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject({ name: 'MatchDetail', params: { matchId: 'match-1' } }));
+});
+
+function tapMatchNotification({ systemNotifications }, refId) {
+  return act(async () => systemNotifications.tapNotification({ type: 'match', refId, notificationId: null }));
+}
+
+test('returns to a screen that is already open, without reordering the stack', async () => {
+  const { adapters } = await renderApp();
+  await openScreen('MatchDetail', { matchId: 'match-1' });
+  await openScreen('Privacy');
+
+  await tapMatchNotification(adapters, 'match-1');
+  await pressButton('Back');
+
+  expect(getCurrentRoute().name).toBe('Home');
+});
+
+test("closes the covered screen's sheet", async () => {
+  apiMock.onGet('/matches/match-1').reply(200, buildMatch());
+  const { adapters } = await renderApp();
+  await openScreen('MatchDetail', { matchId: 'match-1' });
+  await pressButton('Flag or block');
+
+  await tapMatchNotification(adapters, 'match-2');
+
+  expect(screen.queryByText('Block this person')).not.toBeOnTheScreen();
 });

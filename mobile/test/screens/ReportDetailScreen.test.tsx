@@ -42,6 +42,12 @@ test("shows an incident's own local date, not the date in the phone's time zone"
   expect(screen.getByText('Wed 6 Jan 2027, 00:30')).toBeOnTheScreen();
 });
 
+test('shows the position as text, for when the map cannot be seen', async () => {
+  await openReport();
+
+  expect(screen.getByText('52.52000, 13.40500')).toBeOnTheScreen();
+});
+
 test('shows the plate that this phone stored', async () => {
   const { account } = await openReport({ hasPlate: true, plateVersion: 1 });
 
@@ -57,6 +63,15 @@ test('does not show a stored plate that was since changed on another phone', asy
 
   expect(screen.getByText('Plate saved on another phone')).toBeOnTheScreen();
   expect(screen.queryByText('B-AB 123')).not.toBeOnTheScreen();
+});
+
+test.each([
+  [true, 'Your description is shown on matches'],
+  [false, 'Your description is not shown on matches'],
+])('shows that sharing the description is %s', async (shareDescriptionWithMatches, expectedText) => {
+  await openReport({ shareDescriptionWithMatches });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('lists the matches with their count and reasons', async () => {
@@ -121,6 +136,18 @@ test('keeps the report when the deletion is cancelled', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
 
   expect(apiMock.history.delete).toHaveLength(0);
+});
+
+test.each(['Cancel', 'Dismiss'])('"%s" does not close the confirmation of a running deletion', async (name) => {
+  apiMock.onDelete('/reports/report-1').reply(() => new Promise(() => {}));
+  await openReport();
+  await openDeleteConfirmation();
+  await userEvent.press(screen.getByRole('button', { name: 'Delete report' }));
+  await screen.findByRole('button', { name: 'Delete report', busy: true });
+
+  await userEvent.press(screen.getByRole('button', { name }));
+
+  expect(screen.getByText('Delete this report?')).toBeOnTheScreen();
 });
 
 test('says why a deletion failed', async () => {

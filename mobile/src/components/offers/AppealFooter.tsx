@@ -21,7 +21,7 @@ export function AppealFooter({ appeal, form, offerId }: AppealResponseProps): Re
         <Button
           icon="document-text-outline"
           label={t('appeals.openReport')}
-          onPress={() => navigation.navigate('ReportDetail', { reportId: appeal.id })}
+          onPress={() => navigation.navigate('ReportDetail', { reportId: appeal.id }, { pop: true })}
         />
       </ScreenFooter>
     );

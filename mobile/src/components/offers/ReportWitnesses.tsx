@@ -39,7 +39,7 @@ function ReceivedOfferList({ report }: { report: Report }): ReactNode {
           title={t('offers.received.witness', { number: witnessNumber })}
           subtitle={t('offers.received.quote', { statement })}
           subtitleLineCount={2}
-          onPress={() => navigation.navigate('OfferDetail', { offerId: id })}
+          onPress={() => navigation.navigate('OfferDetail', { offerId: id }, { pop: true })}
         />
       ))}
       {query.hasNextPage && <NextPageIndicator query={query} />}
@@ -59,6 +59,9 @@ export function ReportWitnesses({ report }: { report: Report }): ReactNode {
         <ListRow
           icon="shield-checkmark"
           title={t('report.sharedView')}
+          subtitle={
+            report.shareDescriptionWithMatches ? t('report.descriptionShared') : t('report.descriptionNotShared')
+          }
           onPress={() => navigation.navigate('SharedView', { reportId: report.id })}
         />
       </RowGroup>

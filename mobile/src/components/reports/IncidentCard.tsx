@@ -1,11 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '../../hooks/useServices';
+import { spacing } from '../../styles/layout';
 import type { Report } from '../../types/api';
+import { formatCoordinates } from '../../utils/geo';
 import { describeVehicle } from '../../utils/vehicles';
 import { Card } from '../ui/Card';
+import { Pill } from '../ui/Pill';
 import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
@@ -28,13 +31,18 @@ export function IncidentCard({ incident, plate, statusPill, children }: Incident
   return (
     <Card
       cover={
-        <MapView
-          region={region}
-          pin={region.center}
-          isInteractive={false}
-          label={t('report.mapLabel')}
-          style={styles.map}
-        />
+        <View>
+          <MapView
+            region={region}
+            pin={region.center}
+            isInteractive={false}
+            label={t('report.mapLabel')}
+            style={styles.map}
+          />
+          <View style={styles.coordinates}>
+            <Pill label={formatCoordinates(incident)} />
+          </View>
+        </View>
       }
     >
       <WrapRow>
@@ -51,5 +59,7 @@ export function IncidentCard({ incident, plate, statusPill, children }: Incident
 
 const styles = StyleSheet.create({
   map: { height: 120 },
+  // At the top, because the map's attribution is at the bottom.
+  coordinates: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm, alignItems: 'flex-start' },
   vehicle: { flexGrow: 1 },
 });

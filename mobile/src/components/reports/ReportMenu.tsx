@@ -17,10 +17,12 @@ export function ReportMenu({ report }: { report: Report }): ReactNode {
   const { showSuccess } = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
 
-  async function deleteAndLeave(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     await deleteReport(account, report.id);
     showSuccess(t('report.deleted'));
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (
@@ -46,7 +48,7 @@ export function ReportMenu({ report }: { report: Report }): ReactNode {
           title={t('report.deleteTitle')}
           message={t('report.deleteMessage')}
           confirmLabel={t('report.delete')}
-          onConfirm={deleteAndLeave}
+          onConfirm={confirmDeletion}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -14,7 +14,7 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
-  /** The sheet shows a spinner while it runs, closes when it resolves, and shows the error when it rejects. */
+  /** The sheet cannot be dismissed while it runs, closes when it resolves, and shows the error when it rejects. */
   onConfirm(): Promise<unknown>;
   onClose(): void;
 }
@@ -30,7 +30,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const confirmation = useMutation({ mutationFn: () => onConfirm(), onSuccess: () => onClose() });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isLocked={confirmation.isPending} onClose={onClose}>
       <Text color="textSecondary">{message}</Text>
       {confirmation.error && <FieldError message={getErrorMessage(confirmation.error, t)} />}
       <Button
@@ -39,7 +39,7 @@ export function ConfirmSheet({
         isLoading={confirmation.isPending}
         onPress={confirmation.mutate}
       />
-      <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
+      <Button variant="neutral" label={t('common.cancel')} isDisabled={confirmation.isPending} onPress={onClose} />
     </Sheet>
   );
 }

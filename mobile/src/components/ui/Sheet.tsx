@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ import { sizes, spacing } from '../../styles/layout';
 interface SheetProps {
   title: string;
   children: ReactNode;
+  /** Prevents closing. */
+  isLocked?: boolean;
   onClose(): void;
 }
 
@@ -22,9 +25,10 @@ interface SheetProps {
  * A modal bottom sheet that is open while it is mounted. `children` render in `SheetHost`, outside the screen's own
  * contexts. Text inputs belong on a screen instead.
  */
-export function Sheet({ title, children, onClose }: SheetProps): ReactNode {
+export function Sheet({ title, children, isLocked, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   const setSheetCount = use(SetSheetCountContext);
 
   useEffect(() => {
@@ -33,15 +37,30 @@ export function Sheet({ title, children, onClose }: SheetProps): ReactNode {
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);
 
-  useHardwareBackButton(onClose);
+  function requestClose(): void {
+    if (!isLocked) {
+      onClose();
+    }
+  }
+
+  useHardwareBackButton(requestClose);
+
+  // A tapped notification can open another screen, which the sheet would appear to belong to.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        <Pressable role="button" aria-label={t('common.dismiss')} onPress={onClose} style={styles.scrim} />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={StyleSheet.absoluteFill}
+      >
+        <Pressable role="button" aria-label={t('common.dismiss')} onPress={requestClose} style={styles.scrim} />
         <BottomSheet
           {...sheetAppearance}
-          enablePanDownToClose
+          enablePanDownToClose={!isLocked}
           topInset={insets.top + sizes.touchTarget}
           onClose={onClose}
         >

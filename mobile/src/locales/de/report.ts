@@ -8,6 +8,8 @@ export const report = {
   edit: 'Bearbeiten',
   export: 'Polizei-Export',
   sharedView: 'Was andere sehen',
+  descriptionShared: 'Treffer zeigen deine Beschreibung',
+  descriptionNotShared: 'Treffer zeigen deine Beschreibung nicht',
   delete: 'Meldung löschen',
   deleteTitle: 'Diese Meldung löschen?',
   deleteMessage:

@@ -8,6 +8,8 @@ export const report = {
   edit: 'Edit',
   export: 'Export for the police',
   sharedView: 'What others see',
+  descriptionShared: 'Your description is shown on matches',
+  descriptionNotShared: 'Your description is not shown on matches',
   delete: 'Delete report',
   deleteTitle: 'Delete this report?',
   deleteMessage:
