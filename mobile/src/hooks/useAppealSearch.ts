@@ -18,6 +18,7 @@ export interface AppealSearch {
   query: UseInfiniteQueryResult<Appeal[]>;
   /** The loaded appeals within the search radius, newest first. */
   appeals: Appeal[];
+  selectedCellId: string | null;
   /** The appeals of the selected map cell; empty without a selection. */
   selectedAppeals: Appeal[];
   /** Where the search center comes from; null while there is none. */
@@ -85,6 +86,7 @@ export function useAppealSearch(): AppealSearch {
   return {
     query,
     appeals,
+    selectedCellId,
     selectedAppeals: selectedCellId ? listAppealsInCell(appeals, selectedCellId) : [],
     source: center && (searchedCenter ? 'map' : 'device'),
     locationStatus,

@@ -1,7 +1,7 @@
 import { createFakeAdapters } from '@sightline/fakes';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { apiMock } from '../support/apiMock';
+import { apiMock, getRequestedQueries } from '../support/apiMock';
 import { buildPage } from '../support/factories';
 import { buildAppeal } from '../support/people';
 import { pressButton } from '../support/pressButton';
@@ -28,10 +28,6 @@ function mockSecondPage(getResponse) {
   apiMock.onGet('/appeals').reply(({ params }) => (params.cursor ? getResponse() : [200, firstPage]));
 }
 
-function getSearches() {
-  return apiMock.history.get.filter(({ url }) => url === '/appeals').map(({ params }) => params);
-}
-
 async function openAppeals() {
   await renderApp({ adapters });
   await userEvent.press(screen.getByRole('tab', { name: 'Appeals' }));
@@ -54,7 +50,7 @@ describe('list', () => {
     await openAppeals();
     await screen.findByText('1 appeal nearby');
 
-    expect(getSearches()).toEqual([{ lat: '52.52', lng: '13.41', km: '5.8' }]);
+    expect(getRequestedQueries('/appeals')).toEqual([{ lat: '52.52', lng: '13.41', km: '5.8', limit: '20' }]);
   });
 
   test('leaves out an appeal beyond 5 km', async () => {
@@ -142,6 +138,7 @@ describe('map', () => {
 
     await pressButton('Area with 2 appeals');
 
+    expect(screen.getByRole('button', { name: 'Area with 2 appeals' })).toBeSelected();
     expect(screen.getAllByText('Black car')).toHaveLength(2);
     expect(screen.queryByText('Black bus')).toBeNull();
   });
@@ -155,7 +152,7 @@ describe('map', () => {
     await pressButton('Search this area');
 
     expect(await screen.findByText('In Hamburg.')).toBeOnTheScreen();
-    expect(getSearches().at(-1)).toMatchObject({ lat: '53.55', lng: '9.99' });
+    expect(getRequestedQueries('/appeals').at(-1)).toMatchObject({ lat: '53.55', lng: '9.99' });
   });
 
   test('the locate button returns the search to the device', async () => {

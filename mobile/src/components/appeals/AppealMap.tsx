@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { AppealSearch } from '../../hooks/useAppealSearch';
 import { useAdapters } from '../../hooks/useServices';
 import { floatingShadow, spacing } from '../../styles/layout';
-import { createThemedStyles } from '../../styles/theme';
 import { countAppealsByCell } from '../../utils/appealMap';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -18,7 +17,6 @@ const MIN_WIDTH_FOR_LABEL = 340;
 function MyStatementsButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const buttonProps = {
     variant: 'surface',
@@ -43,18 +41,18 @@ interface AppealMapProps {
 
 export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { MapView } = useAdapters();
+  const { selectedCellId } = search;
   // Markers render after the list, so their number does not delay the first content.
   const appeals = useDeferredValue(search.appeals);
   const cells = useMemo(
     () =>
       countAppealsByCell(appeals).map(({ count, ...cell }) => ({
         ...cell,
-        marker: { count, label: t('appeals.marker', { count }) },
+        marker: { count, label: t('appeals.marker', { count }), isSelected: cell.id === selectedCellId },
       })),
-    [appeals, t],
+    [appeals, selectedCellId, t],
   );
 
   return (
@@ -96,7 +94,7 @@ export function AppealMap({ search, bottomInset, onCellPress }: AppealMapProps):
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     left: spacing.lg,
@@ -108,5 +106,5 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   topControls: { justifyContent: 'center' },
-  floating: { flexShrink: 1, borderWidth: 1, borderColor: colors.mapRoad, boxShadow: floatingShadow },
-}));
+  floating: { flexShrink: 1, boxShadow: floatingShadow },
+});

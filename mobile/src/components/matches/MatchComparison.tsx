@@ -21,7 +21,7 @@ interface ComparisonRowProps {
   variant?: TextVariant;
 }
 
-function ComparisonRow({ label, ownValue, otherValue, variant }: ComparisonRowProps): ReactNode {
+function ComparisonRow({ label, ownValue, otherValue, variant = 'excerpt' }: ComparisonRowProps): ReactNode {
   return (
     <View accessible style={styles.row}>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.label}>
@@ -65,7 +65,7 @@ export function MatchComparison({ match, report }: { match: Match; report: Repor
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm + 2 },
-  label: { width: 68 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm + 2 },
+  label: { width: 64 },
   value: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { radii } from '../../styles/layout';
+import { radii, spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -53,5 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.surfaceMuted,
   },
-  value: { minWidth: 46, fontVariant: ['tabular-nums'] },
+  // It overlaps the padding of the buttons, so that the stepper fits beside its label on a small phone.
+  value: { minWidth: 46, marginHorizontal: -spacing.sm, pointerEvents: 'none', fontVariant: ['tabular-nums'] },
 }));

@@ -15,7 +15,7 @@ interface ResendCodeButtonProps {
   onSent(): void;
 }
 
-/** Shows a countdown first, since a new code replaces the one that may still be on its way. */
+/** Shows a countdown first, since a new code replaces one that may not be delivered yet. */
 export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess, showError } = useToast();

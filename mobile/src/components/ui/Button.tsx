@@ -11,14 +11,21 @@ import type { IconName } from '../../types/iconName';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'surface' | 'danger' | 'plain';
 
-export const buttonVariants: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+const buttonVariants: Record<ButtonVariant, { foreground: ColorName; background?: ColorName; border?: ColorName }> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: tones.primary,
   neutral: { foreground: 'text', background: 'surfaceMuted' },
-  surface: { foreground: 'primary', background: 'surface' },
+  surface: { foreground: 'primary', background: 'surface', border: 'outline' },
   danger: { foreground: 'onPrimary', background: 'danger' },
   plain: { foreground: 'primary' },
 };
+
+export function useButtonColors(variant: ButtonVariant): { foreground: ColorName; colorStyle: ViewStyle } {
+  const colors = useColors();
+  const { foreground, background, border } = buttonVariants[variant];
+  const borderStyle = border && { borderWidth: StyleSheet.hairlineWidth, borderColor: colors[border] };
+  return { foreground, colorStyle: { backgroundColor: background && colors[background], ...borderStyle } };
+}
 
 interface ButtonProps {
   label: string;
@@ -43,14 +50,14 @@ export function Button({
   onPress,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const { foreground, background } = buttonVariants[variant];
+  const { foreground, colorStyle } = useButtonColors(variant);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
+      style={[styles.button, isCompact && styles.compact, colorStyle, style]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {!isLoading && icon && <Icon name={icon} color={foreground} />}

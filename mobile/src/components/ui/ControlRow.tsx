@@ -5,7 +5,8 @@ import { ListRow } from './ListRow';
 import { spacing } from '../../styles/layout';
 import type { IconName } from '../../types/iconName';
 
-const MIN_TEXT_WIDTH = 150;
+/** In dp at the default text size, including the icon. */
+const MIN_TEXT_WIDTHS = { titleOnly: 118, withSubtitle: 150 };
 
 interface ControlRowProps {
   icon: IconName;
@@ -17,9 +18,10 @@ interface ControlRowProps {
 /** A row with a wide control, which moves below the text when there is no room beside it. */
 export function ControlRow({ children, ...rowProps }: ControlRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const minTextWidth = rowProps.subtitle ? MIN_TEXT_WIDTHS.withSubtitle : MIN_TEXT_WIDTHS.titleOnly;
   return (
     <View role="group" aria-label={rowProps.title} style={styles.row}>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
         <ListRow {...rowProps} />
       </View>
       <View style={styles.control}>{children}</View>

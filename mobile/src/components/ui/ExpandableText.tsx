@@ -9,7 +9,7 @@ import { Text } from './Text';
 const MAX_UNCOLLAPSED_LENGTH = 500;
 const COLLAPSED_LINE_COUNT = 6;
 
-/** A user's text. A long one starts collapsed, so that what follows it stays within reach. */
+/** A user's text. A long one starts collapsed, so that the content below it needs little scrolling. */
 export function ExpandableText({ text }: { text: string }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);

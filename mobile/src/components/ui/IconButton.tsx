@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ButtonVariant, buttonVariants } from './Button';
+import { type ButtonVariant, useButtonColors } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { radii } from '../../styles/layout';
-import { useColors } from '../../styles/theme';
 import type { IconName } from '../../types/iconName';
 
 interface IconButtonProps {
@@ -19,16 +18,15 @@ interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, variant = 'plain', isDisabled, style, onPress }: IconButtonProps): ReactNode {
-  const colors = useColors();
-  const { foreground, background } = buttonVariants[variant];
+  const { foreground, colorStyle } = useButtonColors(variant);
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, background && { backgroundColor: colors[background] }, style]}
+      style={[styles.button, colorStyle, style]}
     >
-      <Icon name={icon} size={background ? 22 : 24} color={foreground} />
+      <Icon name={icon} size={variant === 'plain' ? 24 : 22} color={foreground} />
     </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import { radii, sizes, spacing } from '../../styles/layout';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { typography } from '../../styles/typography';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>;
   label: string;
   /** For a field whose card already has a visible heading. `label` remains its accessible name. */
@@ -16,16 +16,7 @@ interface TextFieldProps extends TextInputProps {
   error?: string;
 }
 
-export function TextField({
-  label,
-  isLabelHidden,
-  hint,
-  error,
-  style,
-  onFocus,
-  onBlur,
-  ...inputProps
-}: TextFieldProps): ReactNode {
+export function TextField({ label, isLabelHidden, hint, error, style, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -48,14 +39,8 @@ export function TextField({
           Boolean(error) && styles.invalid,
           style,
         ]}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         {...inputProps}
       />
       <FieldError message={error} />

@@ -1,16 +1,19 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useServices } from '../../hooks/useServices';
-import { floatingShadow, radii, spacing } from '../../styles/layout';
+import { floatingShadow, radii, sizes, spacing } from '../../styles/layout';
 import { createThemedStyles } from '../../styles/theme';
 
 const DURATIONS_MS = { success: 3000, error: 6000 };
+/** Above a footer with two buttons, and above a tab's floating buttons. */
+const BOTTOM_OFFSET = 2 * sizes.mainAction + spacing.xxl + spacing.sm;
 
 /** Shows the toast of `useToast`, announces it and plays its haptic. */
 export function ToastHost(): ReactNode {
@@ -33,14 +36,17 @@ export function ToastHost(): ReactNode {
     return null;
   }
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.xs }]}>
-      <Animated.View entering={FadeInUp.duration(180)} role="status" style={styles.toast}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom + sizes.mainAction }}
+      style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Animated.View entering={FadeInDown.duration(180)} role="status" style={styles.toast}>
         <Icon name={toast.kind === 'success' ? 'checkmark-circle' : 'alert-circle'} color="background" />
         <Text variant="bodyStrong" color="background" style={styles.message}>
           {toast.message}
         </Text>
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/layout';
 
 interface WrapRowProps {
-  justify?: 'flex-start' | 'center' | 'space-between';
+  justify?: 'space-between';
   children: ReactNode;
 }
 
