@@ -1,9 +1,9 @@
+import { MarkerBadge } from '@sightline/mobile/src/components/ui/MarkerBadge';
 import { fixedColors } from '@sightline/mobile/src/styles/colors';
-import { radii, sizes, spacing } from '@sightline/mobile/src/styles/layout';
-import { createThemedStyles, useColors } from '@sightline/mobile/src/styles/theme';
-import { typography } from '@sightline/mobile/src/styles/typography';
+import { sizes } from '@sightline/mobile/src/styles/layout';
+import { useColors } from '@sightline/mobile/src/styles/theme';
 import type { ReactElement } from 'react';
-import { Pressable, Text, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { Point } from './projection';
@@ -17,7 +17,7 @@ export function isPointOnPin(point: Point, pinPoint: Point): boolean {
 export function Pin({ point }: { point: Point }): ReactElement {
   const colors = useColors();
   return (
-    <G testID="map-pin" transform={`translate(${point.x} ${point.y})`}>
+    <G transform={`translate(${point.x} ${point.y})`}>
       <Circle r={22} fill={colors.primary} opacity={0.18} />
       <Path d="M0 0C-5-8-14-15-14-24a14 14 0 0 1 28 0C14-15 5-8 0 0z" fill={colors.primary} />
       <Circle cy={-PIN_HEAD_OFFSET} r={5} fill={colors.onPrimary} />
@@ -27,7 +27,7 @@ export function Pin({ point }: { point: Point }): ReactElement {
 
 export function UserDot({ point }: { point: Point }): ReactElement {
   return (
-    <G testID="map-user-position" transform={`translate(${point.x} ${point.y})`}>
+    <G transform={`translate(${point.x} ${point.y})`}>
       <Circle r={20} fill={fixedColors.userPosition} opacity={0.2} />
       <Circle r={8} fill={fixedColors.userPosition} stroke={fixedColors.white} strokeWidth={3} />
     </G>
@@ -38,7 +38,6 @@ export function CellArea({ point, size }: { point: Point; size: number }): React
   const colors = useColors();
   return (
     <Rect
-      testID="map-cell"
       x={point.x - size / 2}
       y={point.y - size / 2}
       width={size}
@@ -56,26 +55,25 @@ interface CellMarkerProps {
   point: Point;
   count: number;
   label: string;
+  isSelected?: boolean;
   onPress: () => void;
 }
 
-export function CellMarker({ point, count, label, onPress }: CellMarkerProps): ReactElement {
-  const styles = useStyles();
+export function CellMarker({ point, count, label, isSelected, onPress }: CellMarkerProps): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
-      style={[styles.target, { left: point.x, top: point.y }]}
+      accessibilityState={{ selected: isSelected }}
+      style={[styles.target, { left: point.x, top: point.y, zIndex: isSelected ? 1 : 0 }]}
       onPress={onPress}
     >
-      <View style={styles.badge}>
-        <Text style={styles.count}>{count}</Text>
-      </View>
+      <MarkerBadge count={count} isSelected={isSelected} />
     </Pressable>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   target: {
     position: 'absolute',
     width: sizes.touchTarget,
@@ -84,14 +82,4 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
-  },
-  count: { ...typography.captionStrong, color: colors.onPrimary },
-}));
+});

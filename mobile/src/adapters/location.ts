@@ -24,7 +24,7 @@ export interface MapCell {
   id: string;
   center: Position;
   /** A numbered, pressable marker at the center. */
-  marker?: { count: number; label: string };
+  marker?: { count: number; label: string; isSelected?: boolean };
 }
 
 export interface MapViewProps {

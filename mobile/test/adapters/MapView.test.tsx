@@ -166,12 +166,21 @@ test("pressing a cell's marker reports its id", () => {
   expect(onCellPress).toHaveBeenCalledWith('cell-1');
 });
 
-test('a marker stops redrawing until its count changes', () => {
+test.each([{ count: 4 }, { isSelected: true }])('a marker stops redrawing until it changes to %j', (changes) => {
   renderMap({ cells: [CELL] });
   act(() => jest.runOnlyPendingTimers());
   expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', false);
 
-  screen.rerender(buildMap({ cells: [{ ...CELL, marker: { count: 4, label: '4 appeals' } }] }));
+  screen.rerender(buildMap({ cells: [{ ...CELL, marker: { ...CELL.marker, ...changes } }] }));
 
   expect(screen.getByTestId('marker')).toHaveProp('tracksViewChanges', true);
+});
+
+test('bottomInset is applied only once the map is ready', () => {
+  const map = renderMap({ bottomInset: 300 });
+  expect(map.props.mapPadding).toBeUndefined();
+
+  fireEvent(map, 'mapReady');
+
+  expect(map.props.mapPadding).toMatchObject({ bottom: 300 });
 });

@@ -46,7 +46,8 @@ export function GoogleMap({
       provider={PROVIDER_GOOGLE}
       initialCamera={camera}
       customMapStyle={createMapStyle(colors)}
-      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      // Android throws a NullPointerException if the padding changes between the layout and `onMapReady`.
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
       paddingAdjustmentBehavior="never"
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

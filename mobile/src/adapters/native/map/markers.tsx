@@ -1,13 +1,13 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type MapMarkerProps, Marker, Polygon } from 'react-native-maps';
 
 import { calculateCellCorners, convertToLatLng, convertToPosition } from './coordinates';
 import { Icon } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
+import { MarkerBadge } from '../../../components/ui/MarkerBadge';
 import { fixedColors } from '../../../styles/colors';
-import { radii, sizes, spacing } from '../../../styles/layout';
-import { createThemedStyles, useColors } from '../../../styles/theme';
+import { radii, sizes } from '../../../styles/layout';
+import { useColors } from '../../../styles/theme';
 import type { Position } from '../../../types/position';
 import type { MapCell } from '../../location';
 
@@ -21,7 +21,6 @@ const HEX_ALPHA = { fill: '2E', stroke: '8C' };
  * with it the bitmap is redrawn continuously, so it is on only briefly. Change `key` to redraw.
  */
 function StaticMarker({ children, ...props }: MapMarkerProps): ReactNode {
-  const styles = useStyles();
   const [isTracking, setIsTracking] = useState(true);
 
   useEffect(() => {
@@ -62,7 +61,6 @@ export function PinMarker({
 }
 
 export function UserPositionMarker({ position }: { position: Position }): ReactNode {
-  const styles = useStyles();
   return (
     <StaticMarker coordinate={convertToLatLng(position)} tappable={false}>
       <View style={styles.userHalo}>
@@ -74,7 +72,6 @@ export function UserPositionMarker({ position }: { position: Position }): ReactN
 
 export function CellOverlay({ cell, onPress }: { cell: MapCell; onPress?: (cellId: string) => void }): ReactNode {
   const colors = useColors();
-  const styles = useStyles();
   return (
     <>
       <Polygon
@@ -85,17 +82,13 @@ export function CellOverlay({ cell, onPress }: { cell: MapCell; onPress?: (cellI
       />
       {cell.marker && (
         <StaticMarker
-          key={`${colors.primary}-${cell.marker.count}`}
+          key={`${colors.primary}-${cell.marker.count}-${cell.marker.isSelected}`}
           coordinate={convertToLatLng(cell.center)}
-          zIndex={1}
+          zIndex={cell.marker.isSelected ? 2 : 1}
           accessibilityLabel={cell.marker.label}
           onPress={() => onPress?.(cell.id)}
         >
-          <View style={styles.badge}>
-            <Text variant="captionStrong" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              {cell.marker.count}
-            </Text>
-          </View>
+          <MarkerBadge count={cell.marker.count} isSelected={cell.marker.isSelected} />
         </StaticMarker>
       )}
     </>
@@ -104,16 +97,8 @@ export function CellOverlay({ cell, onPress }: { cell: MapCell; onPress?: (cellI
 
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   bounds: { ...centered, width: sizes.touchTarget, height: sizes.touchTarget },
-  badge: {
-    ...centered,
-    minWidth: 28,
-    minHeight: 28,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.primary,
-  },
   userHalo: {
     ...centered,
     width: 40,
@@ -129,4 +114,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: fixedColors.white,
     backgroundColor: fixedColors.userPosition,
   },
-}));
+});
