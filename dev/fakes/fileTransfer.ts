@@ -7,7 +7,7 @@ export interface FakeUpload extends UploadRequest {
   content: Uint8Array;
 }
 
-/** A handler plays the server. It throws to simulate a request that gets no response. */
+/** Simulates the server. It throws for a request that gets no response. */
 type Handler<Request, Response> = (request: Request) => Response | Promise<Response>;
 
 export interface FakeFileTransfer extends FileTransfer {

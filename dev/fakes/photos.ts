@@ -10,7 +10,7 @@ export interface ImageCodec {
   resizeImage(content: FileContent, size: ImageSize, quality: number): Promise<Uint8Array | string>;
 }
 
-/** Writes JSON in place of pixels. `isOriginal` marks a file that still has its EXIF metadata. */
+/** Writes JSON instead of pixels. `isOriginal` marks a file that still has its EXIF metadata. */
 export const jsonImageCodec: ImageCodec = {
   createPhoto: async (size) => JSON.stringify({ id: crypto.randomUUID(), ...size, isOriginal: true }),
   readSize: async (content) => parseJsonImage(content),

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { formatCoordinates } from './geo';
 import type { IncidentLocation } from './reportValues';
 import type { Tone } from '../styles/colors';
 
@@ -14,11 +15,11 @@ interface LocationDescription {
 
 /** `isCurrent` says whether a device fix was taken just now. */
 export function describeLocation(location: IncidentLocation, isCurrent: boolean, t: TFunction): LocationDescription {
-  const { lat, lng, source } = location;
+  const { source } = location;
   const title =
     source === 'device' && isCurrent ? t('reportForm.currentLocation') : t(`reportForm.locationSources.${source}`);
   if (!location.accuracyM) {
-    return { title, subtitle: `${lat.toFixed(5)}, ${lng.toFixed(5)}`, tone: 'primary' };
+    return { title, subtitle: formatCoordinates(location), tone: 'primary' };
   }
   const accuracyM = Math.ceil(location.accuracyM);
   return accuracyM <= MAX_GOOD_ACCURACY_M

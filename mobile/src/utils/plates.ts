@@ -1,4 +1,4 @@
-const NORMALISED_PLATE_PATTERN = /^[A-Z0-9]{2,10}$/;
+const NORMALIZED_PLATE_PATTERN = /^[A-Z0-9]{2,10}$/;
 
 const UMLAUT_SPELLINGS: Record<string, string> = { Ä: 'AE', Ö: 'OE', Ü: 'UE' };
 
@@ -10,7 +10,7 @@ const LATIN_LETTERS = 'ABEKMHOPCTYXI' + 'ABEZHIKMNOPTYX';
 const IGNORED_PATTERN = /[\s\p{Mn}\p{Pd}\p{Cf}\u2212.\u00B7\u2022\u2027\u2219\u22C5\u30FB]/gu;
 
 /** Returns the server's canonical spelling, or null unless that is 2 to 10 characters of A-Z and 0-9. */
-export function normalisePlate(text: string): string | null {
+export function normalizePlate(text: string): string | null {
   const plate = text
     .normalize('NFKC')
     .toUpperCase()
@@ -18,5 +18,5 @@ export function normalisePlate(text: string): string | null {
     .normalize('NFD')
     .replace(/./gu, (character) => LATIN_LETTERS[HOMOGLYPHS.indexOf(character)] ?? character)
     .replace(IGNORED_PATTERN, '');
-  return NORMALISED_PLATE_PATTERN.test(plate) ? plate : null;
+  return NORMALIZED_PLATE_PATTERN.test(plate) ? plate : null;
 }

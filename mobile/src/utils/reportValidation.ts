@@ -1,4 +1,4 @@
-import { normalisePlate } from './plates';
+import { normalizePlate } from './plates';
 import type { ReportValues } from './reportValues';
 import { countCharacters } from './text';
 
@@ -17,7 +17,7 @@ type MessageKey =
   | 'reportForm.descriptionTooShort';
 
 function validatePlate(plate: string): MessageKey | null {
-  return plate.trim() !== '' && normalisePlate(plate) === null ? 'errors.invalid_plate' : null;
+  return plate.trim() !== '' && normalizePlate(plate) === null ? 'errors.invalid_plate' : null;
 }
 
 function validateDescription(description: string): MessageKey | null {

@@ -12,7 +12,7 @@ export interface ZoomTransform extends Point {
   scale: number;
 }
 
-/** Multiplies the scale by `factor` within its limits, keeping what is under the frame coordinate `focus` in position. */
+/** Multiplies the scale by `factor` within its limits, keeping the frame coordinate `focus` fixed. */
 export function zoomAround(transform: ZoomTransform, factor: number, focus: Point, frame: ImageSize): ZoomTransform {
   'worklet';
   const scale = Math.min(Math.max(transform.scale * factor, 1), MAX_SCALE);

@@ -3,7 +3,7 @@ import { Controller, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ExportOptions } from '../../types/reportExport';
-import { normalisePlate } from '../../utils/plates';
+import { normalizePlate } from '../../utils/plates';
 import { PlateInput } from '../reportForm/PlateInput';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -17,7 +17,7 @@ export function MissingPlateCard(): ReactNode {
       <Controller
         control={control}
         name="plate"
-        rules={{ validate: (plate) => !plate.trim() || normalisePlate(plate) !== null || t('errors.invalid_plate') }}
+        rules={{ validate: (plate) => !plate.trim() || normalizePlate(plate) !== null || t('errors.invalid_plate') }}
         render={({ field, fieldState }) => (
           <PlateInput
             ref={field.ref}

@@ -8,7 +8,7 @@ import { useReportFormContext, userInputOptions } from '../../hooks/reportForm';
 import { useAgeMinutes } from '../../hooks/useAgeMinutes';
 import { useAdapters } from '../../hooks/useServices';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
-import { fromPickerDate, toPickerDate } from '../../utils/pickerTime';
+import { convertFromPickerDate, convertToPickerDate } from '../../utils/pickerTime';
 import { MAX_INCIDENT_AGE_MS } from '../../utils/reportValidation';
 import { toIncidentTimestamp } from '../../utils/timestamps';
 
@@ -33,14 +33,14 @@ export function TimeField(): ReactNode {
   }
 
   function openPicker(): void {
-    setMaximumDate(toPickerDate(toIncidentTimestamp(new Date().toISOString(), occurredAt)));
+    setMaximumDate(convertToPickerDate(toIncidentTimestamp(new Date().toISOString(), occurredAt)));
   }
 
   function confirmDate(date: Date): void {
     setMaximumDate(null);
     // The picker drops the seconds, which must not count as a change.
-    if (!isSameMinute(date, toPickerDate(occurredAt))) {
-      setValue('occurredAt', fromPickerDate(date, occurredAt), userInputOptions);
+    if (!isSameMinute(date, convertToPickerDate(occurredAt))) {
+      setValue('occurredAt', convertFromPickerDate(date, occurredAt), userInputOptions);
     }
   }
 
@@ -55,7 +55,7 @@ export function TimeField(): ReactNode {
       />
       {maximumDate && (
         <DateTimePicker
-          value={toPickerDate(occurredAt)}
+          value={convertToPickerDate(occurredAt)}
           minimumDate={new Date(maximumDate.getTime() - MAX_INCIDENT_AGE_MS)}
           maximumDate={maximumDate}
           onConfirm={confirmDate}

@@ -10,7 +10,7 @@ const decodeHex = (text) => Uint8Array.from(Buffer.from(text, 'hex'));
 const encodeHex = (bytes) => Buffer.from(bytes).toString('hex');
 const key = decodeHex(vectors[0].keyHex);
 
-test.each(vectors)('opens the version 1 vector of $format', async ({ format, keyHex, plaintextHex, blobHex }) => {
+test.each(vectors)('decrypts the version 1 vector of $format', async ({ format, keyHex, plaintextHex, blobHex }) => {
   const audio = await decryptAudio(cryptography, decodeHex(blobHex), decodeHex(keyHex));
 
   expect([audio.format, encodeHex(audio.bytes)]).toEqual([format, plaintextHex]);
