@@ -22,7 +22,7 @@ export function createFakeAudioPlayer(files: FakeFileStore): FakeAudioPlayer {
       const playback: FakePlayback = {
         uri,
         content: files.readUri(uri),
-        status: { isPlaying: false, isFinished: false, positionSec: 0 },
+        status: { state: 'paused', positionSec: 0 },
         isReleased: false,
         emitStatus(changes) {
           if (playback.isReleased) {
@@ -33,10 +33,10 @@ export function createFakeAudioPlayer(files: FakeFileStore): FakeAudioPlayer {
         },
       };
       playbacks.push(playback);
-      playback.emitStatus({ isPlaying: true });
+      playback.emitStatus({ state: 'playing' });
       return {
-        pause: () => playback.emitStatus({ isPlaying: false }),
-        resume: () => playback.emitStatus({ isPlaying: true }),
+        pause: () => playback.emitStatus({ state: 'paused' }),
+        resume: () => playback.emitStatus({ state: 'playing' }),
         release() {
           playback.isReleased = true;
         },

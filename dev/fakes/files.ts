@@ -1,5 +1,7 @@
 import type { FilePath, FileStore } from '@sightline/mobile/src/adapters/storage';
 
+const TEMPORARY_DIRECTORY = 'cache/temporary';
+
 export type FileContent = Uint8Array<ArrayBuffer>;
 
 /** Holds the files of a `FakeFileStore`. */
@@ -51,10 +53,16 @@ export function createFakeFileStore(backend: FileBackend): FakeFileStore {
     await backend.persistEntry?.(path);
   }
 
+  async function deleteDirectory(path: FilePath): Promise<void> {
+    await Promise.all([...contents.keys()].filter((candidate) => candidate.startsWith(`${path}/`)).map(deleteFile));
+  }
+
   return {
     contents,
     writeFile,
     deleteFile,
+    deleteDirectory,
+    deleteTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY),
     getUri: (path) => backend.getUri(path),
     getSize: async (path) => contents.get(path)?.length ?? null,
     readUri: (uri) => readFile(findPath(uri)),
@@ -62,7 +70,7 @@ export function createFakeFileStore(backend: FileBackend): FakeFileStore {
     readText: async (path) => new TextDecoder().decode(readFile(path)),
     readBase64: async (path) => btoa(Array.from(readFile(path), (byte) => String.fromCharCode(byte)).join('')),
     createTemporaryFile(content, extension) {
-      const path: FilePath = `cache/temporary/${crypto.randomUUID()}.${extension}`;
+      const path: FilePath = `${TEMPORARY_DIRECTORY}/${crypto.randomUUID()}.${extension}`;
       contents.set(path, copyBytes(content));
       return backend.getUri(path);
     },
@@ -70,10 +78,6 @@ export function createFakeFileStore(backend: FileBackend): FakeFileStore {
       const sourcePath = findPath(sourceUri);
       const content = readFile(sourcePath);
       await Promise.all([deleteFile(sourcePath), writeFile(path, content)]);
-    },
-    async deleteDirectory(path) {
-      const prefix = path.endsWith('/') ? path : `${path}/`;
-      await Promise.all([...contents.keys()].filter((candidate) => candidate.startsWith(prefix)).map(deleteFile));
     },
   };
 }

@@ -1,3 +1,2 @@
 export { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
-export { createFakePushGateway } from './pushGateway';
-export { createWav, RECORDING_FORMAT } from './wav';
+export { createWav } from './wav';

@@ -4,7 +4,7 @@ import { createEmitter } from './emitter';
 import type { FakeFileStore } from './files';
 import type { FakePermissions } from './permissions';
 import { createPendingPromise } from './promises';
-import { createWav, RECORDING_FORMAT } from './wav';
+import { createWav } from './wav';
 
 export interface FakeSpeechRecognizer extends SpeechRecognizer {
   availability: SpeechAvailability | 'hang';
@@ -28,6 +28,11 @@ export function createFakeSpeechRecognizer(files: FakeFileStore, permissions: Fa
       return 'language-not-supported';
     }
     return recognizer.activeRecognition ? 'busy' : null;
+  }
+
+  function writeActiveAudio(): string | null {
+    const recognition = recognizer.activeRecognition;
+    return recognition && files.createTemporaryFile(createWav((Date.now() - recognition.startedAtMs) / 1000), 'wav');
   }
 
   const recognizer: FakeSpeechRecognizer = {
@@ -66,12 +71,16 @@ export function createFakeSpeechRecognizer(files: FakeFileStore, permissions: Fa
       events.emitValue(event);
     },
     finishRecognition() {
-      if (!recognizer.activeRecognition) {
-        return;
+      if (recognizer.activeRecognition) {
+        recognizer.emitEvent({ type: 'audio_end', uri: writeActiveAudio() });
+        recognizer.emitEvent({ type: 'end' });
       }
-      const wav = createWav((Date.now() - recognizer.activeRecognition.startedAtMs) / 1000, RECORDING_FORMAT);
-      recognizer.emitEvent({ type: 'audio_end', uri: files.createTemporaryFile(wav, 'wav') });
-      recognizer.emitEvent({ type: 'end' });
+    },
+    // A recognition that is still active at the start of the app was interrupted by a termination.
+    async recoverAudio() {
+      const uri = writeActiveAudio();
+      recognizer.activeRecognition = null;
+      return uri;
     },
   };
   return recognizer;

@@ -5,6 +5,7 @@ import type { AudioRecorder, SpeechRecognizer } from '@sightline/mobile/src/adap
 import { buildResultEvents, type SpeechScript } from './speechScript';
 
 const TICK_INTERVAL_MS = 100;
+const WORDS_PER_SECOND = 2.5;
 
 export function createScriptedSpeechRecognizer(
   recognizer: FakeSpeechRecognizer,
@@ -20,7 +21,7 @@ export function createScriptedSpeechRecognizer(
     runTicksWhile(
       () => recognizer.activeRecognition === recognition,
       (elapsedSec) => {
-        const dueCount = Math.floor(elapsedSec * script.wordsPerSecond);
+        const dueCount = Math.floor(elapsedSec * WORDS_PER_SECOND);
         results.slice(emittedCount, dueCount).forEach((result) => recognizer.emitEvent(result));
         emittedCount = dueCount;
         recognizer.emitEvent({ type: 'level', level: calculateLevel(elapsedSec) });

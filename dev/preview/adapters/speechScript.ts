@@ -17,11 +17,10 @@ const GERMAN_TEXT =
 /** What the user says in each dictation. */
 export interface SpeechScript {
   text: string;
-  wordsPerSecond: number;
 }
 
 export function createSpeechScript(languageTag: string): SpeechScript {
-  return { text: languageTag.startsWith('de') ? GERMAN_TEXT : ENGLISH_TEXT, wordsPerSecond: 2.5 };
+  return { text: languageTag.startsWith('de') ? GERMAN_TEXT : ENGLISH_TEXT };
 }
 
 /** Returns one result per word: an interim one within a sentence, and a final one at its end. */

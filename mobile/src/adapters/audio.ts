@@ -17,9 +17,17 @@ export interface SpeechRecognizer {
   /** Has no timeout, and can hang on Android. */
   getAvailability(languageTag: string): Promise<SpeechAvailability>;
   downloadModel(languageTag: string): Promise<void>;
-  /** A failed start can emit `error` without `audio_end` and `end`. The result removes `listener`. */
+  /**
+   * Fails unless `getAvailability` has resolved with `available` for `languageTag`. A failed start can emit `error`
+   * without `audio_end` and `end`. The result removes `listener`.
+   */
   startRecognition(languageTag: string, listener: (event: SpeechEvent) => void): Unsubscribe;
   stopRecognition(): void;
+  /**
+   * Repairs the audio of the recognition that started at `startedAtMs` and ended with the app's process. Resolves with
+   * the URI of a temporary WAV file, or with null if no audio was written.
+   */
+  recoverAudio(startedAtMs: number): Promise<string | null>;
 }
 
 export interface AudioRecording {
@@ -33,8 +41,7 @@ export interface AudioRecorder {
 }
 
 export interface PlaybackStatus {
-  isPlaying: boolean;
-  isFinished: boolean;
+  state: 'playing' | 'paused' | 'finished' | 'failed';
   positionSec: number;
 }
 

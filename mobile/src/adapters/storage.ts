@@ -30,4 +30,6 @@ export interface FileStore {
   deleteFile(path: FilePath): Promise<void>;
   /** Deletes recursively. Does nothing if no directory exists at `path`. */
   deleteDirectory(path: FilePath): Promise<void>;
+  /** Deletes the temporary files that other adapters produced and that were never imported, even those in use. */
+  deleteTemporaryFiles(): Promise<void>;
 }

@@ -6,12 +6,31 @@ import { useStore } from 'zustand';
 import { useAccount } from './useAccount';
 import { useToast } from './useToast';
 import { UnreadableRecordingError } from '../services/voice/blob';
-import { createVoicePlayer, type Track, type TrackState, type VoicePlayer } from '../services/voice/player';
+import {
+  createVoicePlayer,
+  PlaybackError,
+  type Track,
+  type TrackState,
+  type VoicePlayer,
+} from '../services/voice/player';
 
 /** The player that a screen's recordings share. It stops when the screen loses the focus. */
 export function useVoicePlayer(): VoicePlayer {
+  const { t } = useTranslation();
   const account = useAccount();
-  const [player] = useState(() => createVoicePlayer(account));
+  const { showError, showFailure } = useToast();
+
+  function handleError(error: unknown): void {
+    if (error instanceof UnreadableRecordingError) {
+      showFailure(t('voiceNotes.unreadableTitle'));
+    } else if (error instanceof PlaybackError) {
+      showFailure(t('voiceNotes.playbackFailed'));
+    } else {
+      showError(error);
+    }
+  }
+
+  const [player] = useState(() => createVoicePlayer(account, handleError));
   useFocusEffect(useCallback(() => player.stopPlayback, [player]));
   return player;
 }
@@ -23,8 +42,6 @@ interface TrackPlayback {
 }
 
 export function useTrackPlayback(player: VoicePlayer, track: Track): TrackPlayback {
-  const { t } = useTranslation();
-  const { showError, showFailure } = useToast();
   const state = useStore(player.store, ({ current }) => (current?.trackId === track.id ? current : null));
 
   // A track whose row is gone, because it was deleted, uploaded or scrolled away, could no longer be paused.
@@ -37,13 +54,5 @@ export function useTrackPlayback(player: VoicePlayer, track: Track): TrackPlayba
     [player, track.id],
   );
 
-  function handleError(error: unknown): void {
-    if (error instanceof UnreadableRecordingError) {
-      showFailure(t('voiceNotes.unreadableTitle'));
-    } else {
-      showError(error);
-    }
-  }
-
-  return { state, togglePlayback: () => void player.togglePlayback(track).catch(handleError) };
+  return { state, togglePlayback: () => void player.togglePlayback(track) };
 }

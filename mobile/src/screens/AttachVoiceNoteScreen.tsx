@@ -18,6 +18,7 @@ import { useToast } from '../hooks/useToast';
 import { type AttachTarget, useAttachTargets } from '../hooks/voiceAttaching';
 import { useVoiceNote } from '../hooks/voiceNotes';
 import { getPagedItems } from '../utils/pagination';
+import { describeVoiceUpload } from '../utils/voiceUploadNotice';
 
 export function AttachVoiceNoteScreen({ route }: StaticScreenProps<{ noteId: string }>): ReactNode {
   const { noteId } = route.params;
@@ -75,10 +76,14 @@ export function AttachVoiceNoteScreen({ route }: StaticScreenProps<{ noteId: str
         fallback={null}
         renderItem={(target) => <AttachTargetCard target={target} onPress={() => setSelectedId(target.id)} />}
       />
-      {selectedTarget && (
+      {selectedTarget && note && (
         <ConfirmSheet
-          title={selectedTarget.caseNumber ?? t('drafts.draft')}
-          message={t('voiceNotes.uploadNotice')}
+          title={
+            selectedTarget.caseNumber
+              ? t('voiceNotes.attachToReportTitle', { caseNumber: selectedTarget.caseNumber })
+              : t('voiceNotes.attachToDraftTitle')
+          }
+          message={describeVoiceUpload([note], t)}
           confirmLabel={t('voiceNotes.attachNote')}
           onConfirm={() => attachNote(selectedTarget)}
           onClose={() => setSelectedId(null)}

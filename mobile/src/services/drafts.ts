@@ -1,5 +1,5 @@
 import type { AccountData } from './account';
-import { type Draft, isDraftEditable, isDraftUntouched } from '../stores/drafts';
+import { type Draft, isDraftEditable, isDraftUntouched, sortDrafts } from '../stores/drafts';
 import { validateReport } from '../utils/reportValidation';
 import { createEmptyValues, type ReportValues } from '../utils/reportValues';
 import { toPhoneTimestamp } from '../utils/timestamps';
@@ -19,7 +19,7 @@ export function createDraft(
     status: 'unfinished',
     values: { ...createEmptyValues(createdAt), ...initialValues },
     createdAt,
-    queuedAtMs: null,
+    sequenceNumber: null,
     wasReopened: false,
     reportId: null,
     errorCode: null,
@@ -50,8 +50,9 @@ export async function updateDraftValues(
 export async function submitDraft(account: AccountData, draftId: string): Promise<void> {
   const draft = findDraft(account, draftId);
   if (draft?.status === 'unfinished') {
-    const queuedAtMs = draft.queuedAtMs ?? Date.now();
-    await account.drafts.saveRecord({ ...draft, status: 'pending_upload', queuedAtMs, errorCode: null });
+    const lastSequenceNumber = sortDrafts(account.drafts.getState()).at(-1)?.sequenceNumber ?? 0;
+    const sequenceNumber = draft.sequenceNumber ?? lastSequenceNumber + 1;
+    await account.drafts.saveRecord({ ...draft, status: 'pending_upload', sequenceNumber, errorCode: null });
   }
 }
 
@@ -92,4 +93,10 @@ export async function addDraftVoiceNote(account: AccountData, draftId: string, v
   }
   const voiceNoteIds = [...new Set([...draft.values.voiceNoteIds, voiceNoteId])];
   await account.drafts.saveRecord({ ...draft, values: { ...draft.values, voiceNoteIds } });
+}
+
+/** Queues the saved drafts whose form was open when the app's process ended. No form may be open. */
+export async function closeReopenedDrafts(account: AccountData): Promise<void> {
+  const reopenedDrafts = Object.values(account.drafts.getState()).filter(({ wasReopened }) => wasReopened);
+  await Promise.all(reopenedDrafts.map(({ id }) => closeDraft(account, id)));
 }

@@ -23,14 +23,19 @@ export interface Draft {
   status: DraftStatus;
   values: ReportValues;
   createdAt: string;
-  /** The time of the first save, which orders the queue. From then on, the server may have the report. */
-  queuedAtMs: number | null;
-  /** Whether it was reopened after `queuedAtMs`, so that the server may have older values. */
+  /** Orders the queue, and is assigned at the first save. From then on, the server may have the report. */
+  sequenceNumber: number | null;
+  /** Whether it was reopened after its first save, so that the server may have older values. */
   wasReopened: boolean;
   /** Set once a response has shown that the server has the report. */
   reportId: string | null;
   /** Why the last upload attempt failed. */
   errorCode: ApiErrorCode | null;
+}
+
+/** In upload order, after those that were never saved. */
+export function sortDrafts(drafts: Record<string, Draft>): Draft[] {
+  return Object.values(drafts).sort((a, b) => (a.sequenceNumber ?? 0) - (b.sequenceNumber ?? 0));
 }
 
 /** False for a draft that only awaits the queue's clean-up, and that the user no longer sees. */

@@ -11,7 +11,7 @@ export interface AudioFile {
 
 export interface VoiceNote {
   id: string;
-  /** Null if only the transcript exists, because the phone wrote no audio file or the app ended while recording. */
+  /** Null if only the transcript exists, because the phone wrote no audio file. */
   audio: AudioFile | null;
   durationSec: number;
   transcript: string;
@@ -26,4 +26,9 @@ export interface VoiceNote {
 /** The directory of a note's audio file, relative to the account's documents. */
 export function getNoteDirectoryName(noteId: string): string {
   return `voice/${noteId}`;
+}
+
+/** False for a recording without words that is missing or shorter than a second. */
+export function hasNoteContent({ transcript, audio, durationSec }: VoiceNote): boolean {
+  return transcript !== '' || (audio !== null && durationSec > 0);
 }

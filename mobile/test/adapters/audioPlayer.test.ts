@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 test('plays at once and reports the position', () => {
-  expect(listener).toHaveBeenLastCalledWith({ isPlaying: true, isFinished: false, positionSec: 3 });
+  expect(listener).toHaveBeenLastCalledWith({ state: 'playing', positionSec: 3 });
 });
 
 test('uses a playback session that ignores the silent switch', () => {
@@ -47,13 +47,16 @@ test('pauses and resumes', () => {
   playback.pause();
   playback.resume();
 
-  expect(listener.mock.calls.map(([status]) => status.isPlaying)).toEqual([true, false, true]);
+  expect(listener.mock.calls.map(([status]) => status.state)).toEqual(['playing', 'paused', 'playing']);
 });
 
-test.each([{ didJustFinish: true }, { error: 'Cannot Open' }])('the status %j finishes the playback', (status) => {
+test.each([
+  [{ didJustFinish: true }, 'finished'],
+  [{ error: 'Cannot Open' }, 'failed'],
+])('reports the status %j as %s', (status, state) => {
   emitStatus(status);
 
-  expect(listener).toHaveBeenLastCalledWith({ isPlaying: false, isFinished: true, positionSec: 3 });
+  expect(listener).toHaveBeenLastCalledWith({ state, positionSec: 3 });
 });
 
 test('releases the native player only once', () => {

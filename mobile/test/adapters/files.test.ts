@@ -1,4 +1,4 @@
-import { contentByUri, resetFileSystem } from './mocks/fileSystem';
+import { contentByUri, createFile, resetFileSystem } from './mocks/fileSystem';
 import { files } from '../../src/adapters/native/files';
 
 jest.mock('expo-file-system', () => jest.requireActual('./mocks/fileSystem'));
@@ -68,4 +68,36 @@ test('deleteDirectory removes only its own descendants', async () => {
 
 test.each(['deleteFile', 'deleteDirectory'])('%s accepts a missing path', async (methodName) => {
   await expect(files[methodName]('cache/missing')).resolves.toBeUndefined();
+});
+
+describe('deleteTemporaryFiles', () => {
+  test.each([
+    'Caches/ImagePicker/a.heic',
+    'Caches/ImageManipulator/a.jpg',
+    'Caches/Print/a.pdf',
+    'Caches/uploads/a.jpg',
+    'Caches/Audio/recording-a.m4a',
+    'Caches/ExpoAudio/recording-a.m4a',
+    'Caches/recording_a.wav',
+    'Caches/temp_a.pcm',
+    'Caches/a.mp3',
+    'tmp/a.m4a',
+  ])('deletes %s', async (relativePath) => {
+    createFile(`file:///app/${relativePath}`);
+
+    await files.deleteTemporaryFiles();
+
+    expect(contentByUri.size).toBe(0);
+  });
+
+  test.each(['Caches/ExponentAsset-a.otf', 'Documents/user-1/voice/a/recording.wav'])(
+    'keeps %s',
+    async (relativePath) => {
+      createFile(`file:///app/${relativePath}`);
+
+      await files.deleteTemporaryFiles();
+
+      expect(contentByUri.size).toBe(1);
+    },
+  );
 });

@@ -3,10 +3,12 @@ import { readFileSync } from 'node:fs';
 import { ExpoSpeechRecognitionModule as SpeechModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
+import { contentByUri, createFile, resetFileSystem } from './mocks/fileSystem';
 import { describePlatform } from './mocks/platform';
 import { speechRecognizer } from '../../src/adapters/native/speechRecognizer';
 
 jest.mock('expo-audio', () => ({ setIsAudioActiveAsync: async () => {} }));
+jest.mock('expo-file-system', () => jest.requireActual('./mocks/fileSystem'));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     ...jest.requireActual('./mocks/eventSource').createEventSource(),
@@ -114,6 +116,35 @@ test('emits nothing after unsubscribing', async () => {
   SpeechModule.emit('end', null);
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+describe('recoverAudio', () => {
+  const PCM_BYTES = Buffer.from([1, 2, 3, 4]);
+  const FORMAT_CHUNK = Buffer.from('666d74201000000001000100803e0000007d000002001000', 'hex');
+  const concatenateParts = (...parts) => Buffer.concat(parts.map((part) => Buffer.from(part, 'latin1')));
+  const IOS_HEADER = concatenateParts('RIFF\0\0\0\0WAVE', FORMAT_CHUNK, 'FLLR', Buffer.alloc(4048), 'data\0\0\0\0');
+
+  beforeEach(resetFileSystem);
+
+  test.each([
+    ['temp_1.pcm', PCM_BYTES],
+    ['recording_1.wav', concatenateParts(IOS_HEADER, PCM_BYTES)],
+  ])('turns the unfinished %s into a complete WAV file', async (fileName, content) => {
+    const startedAtMs = Date.now();
+    createFile(`file:///app/Caches/${fileName}`, content);
+
+    const uri = await speechRecognizer.recoverAudio(startedAtMs);
+
+    expect(contentByUri.get(uri)).toEqual(
+      concatenateParts('RIFF\x28\0\0\0WAVE', FORMAT_CHUNK, 'data\x04\0\0\0', PCM_BYTES),
+    );
+  });
+
+  test('ignores the file of an earlier recognition', async () => {
+    createFile('file:///app/Caches/temp_1.pcm', PCM_BYTES);
+
+    expect(await speechRecognizer.recoverAudio(Date.now() + 1000)).toBeNull();
+  });
 });
 
 describePlatform('android', () => {

@@ -90,7 +90,7 @@ describe('playback', () => {
     await pressButton(/^Pause/);
     await pressButton(/^Play/);
 
-    expect(adapters.audioPlayer.playbacks).toMatchObject([{ status: { isPlaying: true } }]);
+    expect(adapters.audioPlayer.playbacks).toMatchObject([{ status: { state: 'playing' } }]);
   });
 
   test('a second note stops the first', async () => {
@@ -111,10 +111,19 @@ describe('playback', () => {
     expect(adapters.audioPlayer.playbacks[0].isReleased).toBe(true);
   });
 
+  test('a file that cannot be decoded shows an error', async () => {
+    const { adapters } = await openVoiceNotes({});
+    await pressButton(/^Play/);
+
+    act(() => adapters.audioPlayer.playbacks[0].emitStatus({ state: 'failed' }));
+
+    expect(screen.getByText('This recording could not be played.')).toBeOnTheScreen();
+  });
+
   test('a note that has finished can be played again', async () => {
     const { adapters } = await openVoiceNotes({});
     await pressButton(/^Play/);
-    act(() => adapters.audioPlayer.playbacks[0].emitStatus({ isFinished: true }));
+    act(() => adapters.audioPlayer.playbacks[0].emitStatus({ state: 'finished' }));
 
     await pressButton(/^Play/);
 

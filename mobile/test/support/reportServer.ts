@@ -40,6 +40,7 @@ export function createReportServer(initialReports = []) {
       server.intercept = (processRequest) => processRequest();
     },
     listRequests: (pattern) => server.requests.filter(({ route }) => pattern.test(route)),
+    listAttachments: () => server.reports.flatMap(({ voiceAttachments }) => voiceAttachments),
     connectDevice,
   };
 
@@ -104,8 +105,7 @@ export function createReportServer(initialReports = []) {
       })),
     ),
     'PATCH /voice/:id': ({ body }, attachmentId) => {
-      const attachments = server.reports.flatMap(({ voiceAttachments }) => voiceAttachments);
-      const attachment = attachments.find(({ id }) => id === attachmentId);
+      const attachment = server.listAttachments().find(({ id }) => id === attachmentId);
       return attachment ? [200, Object.assign(attachment, body)] : NOT_FOUND;
     },
     'DELETE /voice/:id': (_request, id) =>
@@ -150,5 +150,12 @@ export function createReportServer(initialReports = []) {
     fileTransfer.handleDownload = ({ url }) => ({ status: 200, content: server.contents.get(url.split('/').at(-1)) });
   }
 
+  return server;
+}
+
+/** Connects the phone to a new server that holds `reports`. */
+export function connectReportServer(adapters, reports = [buildReport()]) {
+  const server = createReportServer(reports);
+  server.connectDevice(adapters);
   return server;
 }

@@ -1,6 +1,6 @@
-import { createWav, RECORDING_FORMAT } from '@sightline/fakes';
+import { createWav } from '@sightline/fakes';
 
-import { apiMock } from './apiMock';
+import { createAppServices } from '../../src/services/appServices';
 import { getNoteDirectoryName } from '../../src/stores/voiceNotes';
 
 /** Stores a note and its WAV file, as a finished dictation does. The file lasts one second whatever `durationSec` is. */
@@ -16,55 +16,17 @@ export async function storeVoiceNote(account, { id = 'note-1', ...overrides } = 
     ...overrides,
   };
   if (note.audio) {
-    await account.adapters.files.writeFile(note.audio.path, createWav(1, RECORDING_FORMAT));
+    await account.adapters.files.writeFile(note.audio.path, createWav(1));
   }
   await account.voiceNotes.saveRecord(note);
   return note;
-}
-
-/** Answers the voice routes from memory, as the server does. The result holds what it has stored. */
-export function mockVoiceApi({ fileTransfer }) {
-  const records = [];
-  let createdCount = 0;
-  const findRecord = (url) => records.find(({ attachment }) => url.endsWith(`/voice/${attachment.id}`));
-
-  fileTransfer.handleUpload = ({ url, headers, content }) => {
-    const { pathname, searchParams } = new URL(url);
-    const idempotencyKey = headers['Idempotency-Key'];
-    let record = records.find((candidate) => candidate.idempotencyKey === idempotencyKey);
-    if (!record) {
-      createdCount += 1;
-      const attachment = buildVoiceAttachment({
-        id: `attachment-${createdCount}`,
-        reportId: pathname.split('/')[2],
-        encKeyRef: searchParams.get('encKeyRef'),
-        durationSec: Number(searchParams.get('durationSec')),
-        transcript: '',
-      });
-      record = { idempotencyKey, attachment, blob: content };
-      records.push(record);
-    }
-    return { status: 201, body: JSON.stringify(record.attachment) };
-  };
-  fileTransfer.handleDownload = ({ url }) => ({ status: 200, content: findRecord(url).blob });
-  apiMock
-    .onPatch(/^\/voice\//)
-    .reply(({ url, data }) => [200, Object.assign(findRecord(url).attachment, JSON.parse(data))]);
-  apiMock.onDelete(/^\/voice\//).reply(({ url }) => {
-    const index = records.indexOf(findRecord(url));
-    if (index === -1) {
-      return [404, { code: 'not_found' }];
-    }
-    records.splice(index, 1);
-    return [204];
-  });
-  return records;
 }
 
 export function buildVoiceAttachment(overrides = {}) {
   return {
     id: 'attachment-1',
     reportId: 'report-1',
+    idempotencyKey: 'report-1.other-note',
     encKeyRef: 'voice.report-1.other-note.key-1',
     durationSec: 42,
     transcript: 'It turned right without indicating.',
@@ -82,9 +44,8 @@ export function listVoiceKeyNames({ secureStore }) {
 }
 
 /** Returns a new account object that holds only what was written to storage, as after a restart. */
-export async function reloadAccount(session) {
-  const { account, token } = session.store.getState();
-  await session.endSession();
-  await session.startSession(account.userId, token);
+export async function reloadAccount(adapters) {
+  const { session, waitUntilRestored } = createAppServices(adapters);
+  await waitUntilRestored();
   return session.store.getState().account;
 }

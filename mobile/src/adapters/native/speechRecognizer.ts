@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import {
   ExpoSpeechRecognitionModule as SpeechModule,
   type ExpoSpeechRecognitionOptions,
@@ -5,14 +6,18 @@ import {
 import { Platform } from 'react-native';
 
 import type { Unsubscribe } from '../../types/unsubscribe';
+import { encodeWav, extractPcmBytes, RECORDING_FORMAT } from '../../utils/wav';
 import type { SpeechEvent, SpeechRecognizer } from '../audio';
 import { releaseAudioSession } from './audioSession';
+import { listFiles } from './files';
 import { LEVEL_INTERVAL_MS, normalizeLevel } from './inputLevel';
 
 // Below this level the library uses the default recognizer, which can be a cloud service.
 const MIN_ANDROID_API_LEVEL = 33;
 const VOLUME_RANGE = { min: -2, max: 10 };
 const DEFAULT_LOCALES = ['en-US', 'de-DE'];
+/** While recording, iOS appends to a WAV file whose header has no size yet, and Android to a raw PCM file. */
+const UNFINISHED_AUDIO_PATTERN = /^(recording_.+\.wav|temp_.+\.pcm)$/;
 
 const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   // iOS enforces this only with patches/expo-speech-recognition+*.patch.
@@ -22,7 +27,7 @@ const RECOGNITION_OPTIONS: ExpoSpeechRecognitionOptions = {
   addsPunctuation: true,
   maxAlternatives: 1,
   iosTaskHint: 'dictation',
-  recordingOptions: { persist: true, outputSampleRate: 16_000, outputEncoding: 'pcmFormatInt16' },
+  recordingOptions: { persist: true, outputSampleRate: RECORDING_FORMAT.sampleRate, outputEncoding: 'pcmFormatInt16' },
   volumeChangeEventOptions: { enabled: true, intervalMillis: LEVEL_INTERVAL_MS },
 };
 
@@ -100,4 +105,15 @@ export const speechRecognizer: SpeechRecognizer = {
   },
 
   stopRecognition: () => SpeechModule.stop(),
+
+  async recoverAudio(startedAtMs) {
+    const [largestFile] = listFiles(Paths.cache, UNFINISHED_AUDIO_PATTERN)
+      .filter(({ lastModified, size }) => size > 0 && (lastModified ?? 0) >= startedAtMs)
+      .sort((a, b) => b.size - a.size);
+    if (!largestFile) {
+      return null;
+    }
+    largestFile.write(encodeWav(extractPcmBytes(await largestFile.bytes()), RECORDING_FORMAT));
+    return largestFile.uri;
+  },
 };

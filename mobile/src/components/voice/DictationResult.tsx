@@ -11,6 +11,7 @@ import type { TranscriptionAvailability } from '../../services/voice/speechAvail
 import type { VoiceNote } from '../../stores/voiceNotes';
 import { MAX_DESCRIPTION_LENGTH } from '../../utils/reportValidation';
 import { countCharacters } from '../../utils/text';
+import { describeVoiceUpload } from '../../utils/voiceUploadNotice';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ExpandableText } from '../ui/ExpandableText';
@@ -45,8 +46,7 @@ export function DictationResult({
   const hasTranscript = note.transcript !== '';
   // Without a transcript, the recording is all that can be added.
   const [attachesRecording, setAttachesRecording] = useState(!hasTranscript && !isReportFull);
-  const uploadNotice = t(hasTranscript ? 'voiceNotes.uploadNotice' : 'dictate.audioOnlyUploadNotice');
-  const attachmentHint = isReportFull ? t('dictate.reportIsFull') : uploadNotice;
+  const attachmentHint = isReportFull ? t('dictate.reportIsFull') : describeVoiceUpload([note], t);
   const formActionLabel = t(hasTranscript ? 'dictate.insertTranscript' : 'voiceNotes.attach');
   return (
     <>

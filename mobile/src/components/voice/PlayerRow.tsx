@@ -18,6 +18,7 @@ const ICON_SIZE = 34;
 interface PlayerRowProps {
   player: VoicePlayer;
   track: Track;
+  /** The input levels measured while recording. Without any, the bars are flat. */
   waveform: readonly number[];
   /** The formatted time of the recording, which tells the rows of a screen apart for a screen reader. */
   time: string;

@@ -35,8 +35,6 @@ export const dictate = {
   transcriptTooLong:
     'Das ist zu lang für eine Beschreibung. Alles wird eingefügt, damit du selbst kürzen kannst. Die Notiz behält den ganzen Text.',
   attachRecording: 'Auch die Aufnahme anhängen',
-  audioOnlyUploadNotice:
-    'In einer Meldung wird die Aufnahme so verschlüsselt, dass nur dieses Handy sie abspielen kann.',
   reportIsFull: 'Diese Meldung hat schon 3 Sprachnotizen.',
   insertTranscript: 'In Beschreibung einfügen',
   startReport: 'Meldung beginnen',

@@ -8,6 +8,7 @@ export const voiceNotes = {
   record: 'Notiz aufnehmen',
   play: 'Sprachnotiz abspielen: {{time}}',
   pause: 'Sprachnotiz anhalten: {{time}}',
+  playbackFailed: 'Diese Aufnahme lässt sich nicht abspielen.',
   noTranscript: 'Kein Transkript',
   copyTranscript: 'Transkript kopieren',
   statuses: {
@@ -34,6 +35,8 @@ export const voiceNotes = {
   attach: 'Anhängen',
   uploadNotice:
     'Die Aufnahme wird so verschlüsselt, dass nur dieses Handy sie abspielen kann. Das Transkript wird mit der Meldung gespeichert.',
+  audioOnlyUploadNotice:
+    'In einer Meldung wird die Aufnahme so verschlüsselt, dass nur dieses Handy sie abspielen kann.',
   newReport: 'Neue Meldung',
   newReportHint: 'Beginnt mit dieser Notiz und ihrer Uhrzeit',
   existingReports: 'Deine Meldungen',
@@ -45,6 +48,8 @@ export const voiceNotes = {
   attached: 'Sprachnotiz angehängt',
   attachNote: 'Sprachnotiz anhängen',
   chooseNote: 'Sprachnotiz auswählen',
+  attachToReportTitle: 'An Meldung {{caseNumber}} anhängen?',
+  attachToDraftTitle: 'An diesen Entwurf anhängen?',
   chooseReport: 'Meldung auswählen',
   remove: 'Sprachnotiz entfernen: {{time}}',
   unreadableTitle: 'Aufnahme auf diesem Gerät nicht lesbar',

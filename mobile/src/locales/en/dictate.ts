@@ -30,7 +30,6 @@ export const dictate = {
   transcriptTooLong:
     'This is longer than a description can be. All of it is inserted for you to shorten, and the note keeps the full text.',
   attachRecording: 'Attach the recording too',
-  audioOnlyUploadNotice: 'In a report, the recording is encrypted so that only this phone can play it.',
   reportIsFull: 'This report already has 3 voice notes.',
   insertTranscript: 'Insert into description',
   startReport: 'Start a report',

@@ -7,6 +7,7 @@ export const voiceNotes = {
   record: 'Record a note',
   play: 'Play voice note from {{time}}',
   pause: 'Pause voice note from {{time}}',
+  playbackFailed: 'This recording could not be played.',
   noTranscript: 'No transcript',
   copyTranscript: 'Copy transcript',
   statuses: {
@@ -31,6 +32,7 @@ export const voiceNotes = {
   attach: 'Attach to report',
   uploadNotice:
     'The recording is encrypted so that only this phone can play it. Its transcript is saved with the report.',
+  audioOnlyUploadNotice: 'In a report, the recording is encrypted so that only this phone can play it.',
   newReport: 'New report',
   newReportHint: 'Starts with this note and its time',
   existingReports: 'Your reports',
@@ -42,6 +44,8 @@ export const voiceNotes = {
   attached: 'Voice note attached',
   attachNote: 'Attach voice note',
   chooseNote: 'Choose a voice note',
+  attachToReportTitle: 'Attach to report {{caseNumber}}?',
+  attachToDraftTitle: 'Attach to this draft?',
   chooseReport: 'Choose a report',
   remove: 'Remove voice note from {{time}}',
   unreadableTitle: 'Recording unreadable on this device',

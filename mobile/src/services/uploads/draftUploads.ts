@@ -76,7 +76,7 @@ export async function finalizeDiscardedDraft(account: AccountData, draft: Draft)
 }
 
 async function findCreatedReportId(account: AccountData, draft: Draft): Promise<string | null> {
-  if (draft.queuedAtMs === null) {
+  if (draft.sequenceNumber === null) {
     return null;
   }
   const options = { path: { key: draft.id }, ...getAuthOptions(account) };

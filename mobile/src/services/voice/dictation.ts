@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { deleteCheckpoint, saveCheckpoint } from './checkpoint';
 import {
   type Recording,
   type RecordingListeners,
@@ -8,11 +9,12 @@ import {
 } from './recording';
 import { getTranscriptionAvailability, type TranscriptionAvailability } from './speechAvailability';
 import { applyResult, emptyTranscript, getTranscriptText, type Transcript } from './transcript';
-import type { FilePath } from '../../adapters/storage';
+import type { AudioFormat } from '../../adapters/audio';
 import type { AppLifecycle } from '../../adapters/system';
 import {
   type AudioFile,
   getNoteDirectoryName,
+  hasNoteContent,
   MAX_VOICE_NOTE_DURATION_SEC,
   type VoiceNote,
 } from '../../stores/voiceNotes';
@@ -22,7 +24,7 @@ import { resampleLevels } from '../../utils/waveform';
 import type { AccountData } from '../account';
 
 const TICK_INTERVAL_MS = 250;
-const CHECKPOINT_INTERVAL_MS = 5000;
+const CHECKPOINT_INTERVAL_MS = 1000;
 /** A recognizer error before any text and within this time is a failed start. */
 const START_WINDOW_SEC = 3;
 const STORED_LEVEL_COUNT = 64;
@@ -70,10 +72,8 @@ function startInterval(callback: () => void, intervalMs: number): Unsubscribe {
 }
 
 /** `onSave` receives false if the storage write failed, in which case the note exists only until the app ends. */
-export function createDictation(
-  { adapters, storage, voiceNotes }: AccountData,
-  onSave: (isPersisted: boolean) => void,
-): Dictation {
+export function createDictation(account: AccountData, onSave: (isPersisted: boolean) => void): Dictation {
+  const { adapters, storage, voiceNotes } = account;
   const { cryptography, files, lifecycle, permissions } = adapters;
   const store = createStore<DictationState>(() => ({
     phase: { name: 'starting' },
@@ -133,19 +133,15 @@ export function createDictation(
     };
   }
 
-  /** Resolves with whether `note` was written to disk. */
-  function persistNote(note: VoiceNote): Promise<boolean> {
-    return voiceNotes.saveRecord(note).then(
-      () => true,
-      () => false,
-    );
+  function getAudioFile(format: AudioFormat): AudioFile {
+    return { path: `${directoryPath}/recording.${format}`, format };
   }
 
-  /** The audio file exists only after the stop, so the transcript is all that can survive a termination. */
-  function saveCheckpoint(): void {
-    if (getText()) {
-      void persistNote(buildNote(null));
-    }
+  /** A failed write is ignored, because the final save reports a full storage. */
+  function updateCheckpoint(): void {
+    recordingPromise
+      .then((recording) => recording && saveCheckpoint(account, buildNote(getAudioFile(recording.format))))
+      .catch(() => undefined);
   }
 
   function removeSubscriptions(): void {
@@ -172,10 +168,10 @@ export function createDictation(
     if (!recording) {
       return null;
     }
-    const path: FilePath = `${directoryPath}/recording.${recording.format}`;
+    const audio = getAudioFile(recording.format);
     try {
-      await files.importFile(await recording.stop(), path);
-      return { path, format: recording.format };
+      await files.importFile(await recording.stop(), audio.path);
+      return audio;
     } catch {
       return null;
     }
@@ -205,7 +201,7 @@ export function createDictation(
       lifecycle.keepScreenAwake(),
       lifecycle.onForegroundChange(listeners.onInterruption),
       startInterval(updateElapsedTime, TICK_INTERVAL_MS),
-      startInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS),
+      startInterval(updateCheckpoint, CHECKPOINT_INTERVAL_MS),
     ];
     recordingPromise = startRecording(availability);
   }
@@ -220,15 +216,21 @@ export function createDictation(
     }
     removeSubscriptions();
     store.setState({ phase: { name: 'saving' }, elapsedSec: getElapsedSec() });
-    saveCheckpoint();
+    updateCheckpoint();
 
     const note = buildNote(await importAudio(await recordingPromise));
-    if (note.transcript || (note.audio && note.durationSec > 0)) {
-      onSave(await persistNote(note));
+    if (hasNoteContent(note)) {
+      await voiceNotes
+        .saveRecord(note)
+        .then(() => deleteCheckpoint(account))
+        .then(
+          () => onSave(true),
+          () => onSave(false),
+        );
       store.setState({ phase: { name: 'saved', note, stopReason } });
     } else {
-      await files.deleteDirectory(directoryPath);
       store.setState({ phase: { name: 'empty' } });
+      await Promise.allSettled([deleteCheckpoint(account), files.deleteDirectory(directoryPath)]);
     }
   }
 

@@ -19,7 +19,7 @@ export interface TrackState {
 /** Plays one track at a time. */
 export interface VoicePlayer {
   store: StoreApi<{ current: TrackState | null }>;
-  /** Starts, pauses or resumes `track`. Rejects if it cannot be loaded. */
+  /** Starts, pauses or resumes `track`. Never rejects. */
   togglePlayback(track: Track): Promise<void>;
   stopPlayback(): void;
 }
@@ -30,7 +30,11 @@ interface TrackResources {
   playback?: AudioPlayback;
 }
 
-export function createVoicePlayer(account: AccountData): VoicePlayer {
+/** The audio player could not decode a file. */
+export class PlaybackError extends Error {}
+
+/** `onError` is called when a track cannot be loaded or played. */
+export function createVoicePlayer(account: AccountData, onError: (error: unknown) => void): VoicePlayer {
   const { audioPlayer, files } = account.adapters;
   const store = createStore<{ current: TrackState | null }>(() => ({ current: null }));
   let currentResources: TrackResources = {};
@@ -62,14 +66,24 @@ export function createVoicePlayer(account: AccountData): VoicePlayer {
       return resources.temporaryPath;
     }
 
-    function handleStatus({ isFinished, isPlaying, positionSec }: PlaybackStatus): void {
+    function handleError(error: unknown): void {
+      if (isCurrent()) {
+        stopPlayback();
+        onError(error);
+      }
+    }
+
+    function handleStatus({ state, positionSec }: PlaybackStatus): void {
       if (!isCurrent()) {
         return;
       }
-      if (isFinished) {
-        return stopPlayback();
+      if (state === 'failed') {
+        handleError(new PlaybackError(`Playback of track ${track.id} failed`));
+      } else if (state === 'finished') {
+        stopPlayback();
+      } else {
+        store.setState({ current: { trackId: track.id, status: state, positionSec } });
       }
-      store.setState({ current: { trackId: track.id, status: isPlaying ? 'playing' : 'paused', positionSec } });
     }
 
     try {
@@ -78,10 +92,7 @@ export function createVoicePlayer(account: AccountData): VoicePlayer {
         resources.playback = await audioPlayer.startPlayback(files.getUri(path), handleStatus);
       }
     } catch (error) {
-      if (isCurrent()) {
-        stopPlayback();
-        throw error;
-      }
+      handleError(error);
     }
     // The track was stopped while it was loading.
     if (!isCurrent()) {

@@ -1,7 +1,8 @@
 /** An in-memory expo-file-system that throws wherever its Swift and Kotlin implementations do. */
-const ROOT_URIS = { document: 'file:///app/Documents', cache: 'file:///app/Caches' };
+const ROOT_URIS = { container: 'file:///app', document: 'file:///app/Documents', cache: 'file:///app/Caches' };
 
 export const contentByUri = new Map();
+const modificationTimeByUri = new Map();
 const directoryUris = new Set();
 
 export function resetFileSystem() {
@@ -21,6 +22,10 @@ class Entry {
     this.uri = segments.map((segment) => segment.uri ?? segment).join('/');
   }
 
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+
   get parentDirectory() {
     return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
   }
@@ -29,6 +34,15 @@ class Entry {
 export class Directory extends Entry {
   get exists() {
     return directoryUris.has(this.uri);
+  }
+
+  list() {
+    assertExists(this);
+    const entries = [
+      ...[...directoryUris].map((uri) => new Directory(uri)),
+      ...[...contentByUri.keys()].map((uri) => new File(uri)),
+    ];
+    return entries.filter(({ parentDirectory }) => parentDirectory.uri === this.uri);
   }
 
   create({ intermediates, idempotent } = {}) {
@@ -70,6 +84,10 @@ export class File extends Entry {
     return contentByUri.get(this.uri)?.length ?? null;
   }
 
+  get lastModified() {
+    return modificationTimeByUri.get(this.uri) ?? null;
+  }
+
   async bytes() {
     assertExists(this);
     return new Uint8Array(contentByUri.get(this.uri));
@@ -86,6 +104,7 @@ export class File extends Entry {
   write(content) {
     assertExists(this.parentDirectory);
     contentByUri.set(this.uri, Buffer.from(content));
+    modificationTimeByUri.set(this.uri, Date.now());
   }
 
   delete() {
@@ -105,6 +124,13 @@ export class File extends Entry {
   upload(url, options) {
     return upload({ url, sourceUri: this.uri, ...options });
   }
+}
+
+/** Writes a file as a native library does. */
+export function createFile(uri, content = 'content') {
+  const file = new File(uri);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  file.write(content);
 }
 
 export const Paths = { document: new Directory(ROOT_URIS.document), cache: new Directory(ROOT_URIS.cache) };

@@ -15,7 +15,6 @@ function listSentDraftIds(server) {
 async function queueDrafts(account, draftIds) {
   for (const draftId of draftIds) {
     await queueDraft(account, draftId);
-    jest.advanceTimersByTime(1000);
   }
 }
 
@@ -27,6 +26,17 @@ test('uploads drafts in the order of their first save', async () => {
   await processQueue();
 
   expect(listSentDraftIds(server)).toEqual(['c', 'a', 'b']);
+});
+
+test("keeps the order when the phone's clock is set back between two saves", async () => {
+  const { account, server, processQueue } = await startAccount();
+  await queueDraft(account, 'first');
+  jest.setSystemTime(Date.now() - 60_000);
+  await queueDraft(account, 'second');
+
+  await processQueue();
+
+  expect(listSentDraftIds(server)).toEqual(['first', 'second']);
 });
 
 test('simultaneous runs send a draft once', async () => {

@@ -1,18 +1,20 @@
 import { deleteReportVoiceKeys, deleteVoiceNote, removeVoiceAttachment } from '../../../src/services/voice/deletion';
 import { downloadVoiceRecording } from '../../../src/services/voice/download';
 import { uploadVoiceNote } from '../../../src/services/voice/upload';
-import { apiMock } from '../../support/apiMock';
+import { buildReport } from '../../support/factories';
+import { connectReportServer, faults } from '../../support/reportServer';
 import { createSignedInServices } from '../../support/signedInServices';
-import { listVoiceKeyNames, mockVoiceApi, storeVoiceNote } from '../../support/voiceNotes';
+import { listVoiceKeyNames, storeVoiceNote } from '../../support/voiceNotes';
 
-let adapters, account, records;
+let adapters, account, session, server, attachment;
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  ({ adapters, account } = await createSignedInServices());
-  records = mockVoiceApi(adapters);
+  ({ adapters, account, session } = await createSignedInServices());
+  server = connectReportServer(adapters, [buildReport(), buildReport({ id: 'report-10' })]);
   await storeVoiceNote(account);
   await uploadVoiceNote(account, { noteId: 'note-1', reportId: 'report-1' });
+  [attachment] = server.listAttachments();
 });
 
 test("deleting a report's keys keeps those of other reports", async () => {
@@ -39,22 +41,32 @@ test("deleting a report's keys keeps its local note, unattached", async () => {
 });
 
 test('removing an attachment deletes its blob and its key', async () => {
-  await removeVoiceAttachment(account, records[0].attachment);
+  await removeVoiceAttachment(account, attachment);
 
-  expect(records).toEqual([]);
+  expect(server.listAttachments()).toEqual([]);
   expect(listVoiceKeyNames(adapters)).toEqual([]);
 });
 
 test('removing an attachment that the server no longer has still deletes its key', async () => {
-  await removeVoiceAttachment(account, records.pop().attachment);
+  server.reports[0].voiceAttachments = [];
+
+  await removeVoiceAttachment(account, attachment);
 
   expect(listVoiceKeyNames(adapters)).toEqual([]);
 });
 
 test('a failed removal keeps the key', async () => {
-  apiMock.onDelete(/^\/voice\//).networkError();
+  server.injectFault(/^DELETE/, faults.requestLost);
 
-  await expect(removeVoiceAttachment(account, records[0].attachment)).rejects.toMatchObject({ code: 'network' });
+  await expect(removeVoiceAttachment(account, attachment)).rejects.toMatchObject({ code: 'network' });
+
+  expect(listVoiceKeyNames(adapters)).toHaveLength(1);
+});
+
+test('a removal keeps the key once another account is signed in', async () => {
+  await session.startSession('user-2', 'token-2');
+
+  await expect(removeVoiceAttachment(account, attachment)).rejects.toMatchObject({ code: 'unauthenticated' });
 
   expect(listVoiceKeyNames(adapters)).toHaveLength(1);
 });
@@ -62,7 +74,7 @@ test('a failed removal keeps the key', async () => {
 test('deleting a local note leaves its attachment readable', async () => {
   await deleteVoiceNote(account, 'note-1');
 
-  await expect(downloadVoiceRecording(account, records[0].attachment)).resolves.toMatchObject({
+  await expect(downloadVoiceRecording(account, attachment)).resolves.toMatchObject({
     format: 'm4a',
   });
 });

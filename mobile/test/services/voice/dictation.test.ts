@@ -1,12 +1,15 @@
+import { createWav } from '@sightline/fakes';
+
+import { deleteVoiceNote } from '../../../src/services/voice/deletion';
 import { createDictation } from '../../../src/services/voice/dictation';
 import { createSignedInServices } from '../../support/signedInServices';
 import { reloadAccount } from '../../support/voiceNotes';
 
-let adapters, session, recognizer, account, dictation, onSave;
+let adapters, recognizer, account, dictation, onSave;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00+01:00') });
-  ({ adapters, account, session } = await createSignedInServices());
+  ({ adapters, account } = await createSignedInServices());
   recognizer = adapters.speechRecognizer;
   onSave = jest.fn();
   dictation = createDictation(account, onSave);
@@ -101,14 +104,6 @@ describe('saving', () => {
     expect(getPhase()).toMatchObject({ name: 'saved', note: { transcript: 'A white van', audio: null } });
   });
 
-  test('the transcript survives a termination during the recording', async () => {
-    await dictateForSeconds(6);
-
-    account = await reloadAccount(session);
-
-    expect(listNotes()).toMatchObject([{ transcript: 'A white van' }]);
-  });
-
   test('reports a failed storage write, and keeps the note usable', async () => {
     jest.spyOn(adapters.keyValueStore, 'setItem').mockRejectedValue(new Error('The disk is full'));
     await dictateForSeconds(6);
@@ -125,6 +120,63 @@ describe('saving', () => {
     await dictation.stop('user');
 
     expect([listNotes().length, adapters.files.contents.size]).toEqual([0, 0]);
+  });
+});
+
+describe('after a termination', () => {
+  async function restartAccount() {
+    // Clearing the fake timers also resets their clock.
+    const nowMs = Date.now();
+    jest.clearAllTimers();
+    jest.setSystemTime(nowMs);
+    account = await reloadAccount(adapters);
+  }
+
+  test('the running dictation is a note with its audio and its transcript', async () => {
+    await dictateForSeconds(40);
+
+    await restartAccount();
+
+    const [note] = listNotes();
+    expect(note).toMatchObject({ durationSec: 40, transcript: 'A white van' });
+    expect(await adapters.files.getSize(note.audio.path)).toBe(createWav(40).length);
+  });
+
+  test('the transcript is kept when the audio cannot be recovered', async () => {
+    jest.spyOn(recognizer, 'recoverAudio').mockRejectedValue(new Error('The disk is full'));
+    await dictateForSeconds(6);
+
+    await restartAccount();
+
+    expect(listNotes()).toMatchObject([{ transcript: 'A white van', audio: null }]);
+  });
+
+  test('an unfinished recording without a transcript leaves no note', async () => {
+    recognizer.availability = 'unsupported';
+    await dictateForSeconds(6);
+
+    await restartAccount();
+
+    expect(listNotes()).toEqual([]);
+  });
+
+  test('a note that was deleted does not return', async () => {
+    await dictateForSeconds(6);
+    await dictation.stop('user');
+    await deleteVoiceNote(account, listNotes()[0].id);
+
+    await restartAccount();
+
+    expect(listNotes()).toEqual([]);
+  });
+
+  test('a full storage does not prevent the recovery', async () => {
+    await dictateForSeconds(6);
+    jest.spyOn(adapters.keyValueStore, 'setItem').mockRejectedValue(new Error('The disk is full'));
+
+    await restartAccount();
+
+    expect(listNotes()).toHaveLength(1);
   });
 });
 

@@ -5,42 +5,41 @@ import { downloadVoiceRecording } from '../../../src/services/voice/download';
 import { uploadVoiceNote } from '../../../src/services/voice/upload';
 import { client } from '../../../src/types/api/client.gen';
 import { apiMock } from '../../support/apiMock';
+import { buildReport } from '../../support/factories';
+import { connectReportServer } from '../../support/reportServer';
 import { createSignedInServices } from '../../support/signedInServices';
-import {
-  listCacheFiles,
-  listVoiceKeyNames,
-  reloadAccount,
-  mockVoiceApi,
-  storeVoiceNote,
-} from '../../support/voiceNotes';
+import { listCacheFiles, listVoiceKeyNames, reloadAccount, storeVoiceNote } from '../../support/voiceNotes';
 
 const UPLOAD = { noteId: 'note-1', reportId: 'report-1' };
 
-let adapters, session, account, note, records;
+let adapters, account, note, server;
 
 beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
-  ({ adapters, account, session } = await createSignedInServices());
+  ({ adapters, account } = await createSignedInServices());
   note = await storeVoiceNote(account);
-  records = mockVoiceApi(adapters);
+  server = connectReportServer(adapters, [buildReport(), buildReport({ id: 'report-2' })]);
 });
 
+const getAttachment = () => server.listAttachments()[0];
+const getBlob = () => server.contents.get(getAttachment().id);
+
 async function downloadAudio() {
-  const { path, format } = await downloadVoiceRecording(account, records[0].attachment);
+  const { path, format } = await downloadVoiceRecording(account, getAttachment());
   return { format, content: Buffer.from(await adapters.files.readBytes(path)) };
 }
 
 test('uploads the duration and the transcript', async () => {
   await uploadVoiceNote(account, UPLOAD);
 
-  expect(records[0].attachment).toMatchObject({ reportId: 'report-1', durationSec: 42, transcript: note.transcript });
+  expect(getAttachment()).toMatchObject({ reportId: 'report-1', durationSec: 42, transcript: note.transcript });
 });
 
 test('compresses a WAV recording', async () => {
   await uploadVoiceNote(account, UPLOAD);
 
   expect((await downloadAudio()).format).toBe('m4a');
-  expect(records[0].blob.length).toBeLessThan((await adapters.files.getSize(note.audio.path)) / 3);
+  expect(getBlob().length).toBeLessThan((await adapters.files.getSize(note.audio.path)) / 3);
 });
 
 test('encrypts the WAV recording itself when compression fails', async () => {
@@ -50,7 +49,7 @@ test('encrypts the WAV recording itself when compression fails', async () => {
 
   const { content } = await downloadAudio();
   expect(content.equals(await adapters.files.readBytes(note.audio.path))).toBe(true);
-  expect(Buffer.from(records[0].blob).includes(content.subarray(0, 16))).toBe(false);
+  expect(Buffer.from(getBlob()).includes(content.subarray(0, 16))).toBe(false);
 });
 
 test('does not compress an M4A recording again', async () => {
@@ -130,7 +129,7 @@ describe('a second attempt after a restart', () => {
     });
     await expect(uploadVoiceNote(account, UPLOAD)).rejects.toThrow();
     spy.mockRestore();
-    account = await reloadAccount(session);
+    account = await reloadAccount(adapters);
   }
 
   const failures = Object.keys(getMethodByStep).flatMap((step) => [
@@ -145,7 +144,7 @@ describe('a second attempt after a restart', () => {
 
       await uploadVoiceNote(account, UPLOAD);
 
-      expect(records.map(({ attachment }) => attachment.transcript)).toEqual([note.transcript]);
+      expect(server.listAttachments()).toMatchObject([{ transcript: note.transcript }]);
       expect((await downloadAudio()).content.toString('latin1', 0, 4)).toBe('RIFF');
     },
   );
@@ -156,7 +155,7 @@ describe('a second attempt after a restart', () => {
 
     await uploadVoiceNote(account, UPLOAD);
 
-    expect(records).toHaveLength(1);
+    expect(server.listAttachments()).toHaveLength(1);
     expect((await downloadAudio()).content.toString('latin1', 0, 4)).toBe('RIFF');
   });
 });
