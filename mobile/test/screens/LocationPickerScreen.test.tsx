@@ -1,7 +1,9 @@
 import { createFakeAdapters } from '@sightline/fakes';
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, openNewReport, pickPosition, pressButton, saveWithDescription } from '../support/reportForm';
+import { DESCRIPTION } from '../support/drafts';
+import { pressButton } from '../support/pressButton';
+import { enterText, openNewReport, pickPosition, saveWithDescription } from '../support/reportForm';
 
 const PIN = { lat: 48.137, lng: 11.575 };
 const FIX = { lat: 53.55, lng: 9.993, accuracyM: 12 };
@@ -46,6 +48,19 @@ test('a fix that never arrives ends in a request for the pin', async () => {
   expect(screen.getByText('Choose the place')).toBeOnTheScreen();
 });
 
+test.each([
+  [10_000, 'Current location'],
+  [120_000, 'Finding your location'],
+])('while the fix is pending, a last known fix that is %i ms old gives "%s"', async (ageMs, expectedTitle) => {
+  const adapters = createAdaptersWithFix('hang');
+  adapters.location.lastKnownFix = FIX;
+  adapters.location.lastKnownFixAgeMs = ageMs;
+
+  await openNewReport(adapters);
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('a late fix does not move a pin that the user has set', async () => {
   const { server, deliverFix } = await openFormWithPendingFix();
   await pressButton(/Finding your location/);
@@ -66,6 +81,21 @@ test('a fix that arrives after the form was closed is stored in the draft', asyn
   await pressButton(/Not finished/);
 
   expect(screen.getByText('Location from your phone')).toBeOnTheScreen();
+});
+
+test("a closed form's late fix does not move the pin of the reopened form", async () => {
+  const { adapters, server, deliverFix } = await openFormWithPendingFix();
+  await enterText('What happened?', DESCRIPTION);
+  await pressButton('Close');
+  adapters.location.currentFix = 'fail';
+  await pressButton(/Not finished/);
+  await pressButton(/Choose the place/);
+  await pickPosition(PIN);
+
+  await deliverFix();
+  await pressButton('Save report');
+
+  expect(server.reports).toMatchObject([PIN]);
 });
 
 test('a draft that is resumed later does not take the position of the phone', async () => {
