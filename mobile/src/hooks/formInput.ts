@@ -28,14 +28,14 @@ export function useReturnToForm(): (formKey: string, input: FormInput) => void {
 /** Merges each new `input` into the surrounding form. A transcript is appended whole, even past the length limit. */
 export function useFormInput(input: FormInput | undefined, report: Report | undefined): void {
   const { getValues, setValue } = useReportFormContext();
-  const { noteIds, canAttachNote, setNoteIds } = useFormVoiceNotes(report);
+  const { canAttachNote, addNote } = useFormVoiceNotes(report);
 
   const applyInput = useEffectEvent(({ transcript, voiceNoteId, location }: FormInput) => {
     if (transcript) {
       setValue('description', `${getValues('description').trim()}\n\n${transcript}`.trim(), userInputOptions);
     }
     if (voiceNoteId && canAttachNote) {
-      setNoteIds([...noteIds, voiceNoteId]);
+      addNote(voiceNoteId);
     }
     if (location) {
       setValue('location', location, userInputOptions);

@@ -64,7 +64,7 @@ export function usePhotoPicker({ formId, remainingCount, onAdd, onMetadata }: Ph
         .then(onAdd)
         .catch(() => showFailure(t('errors.invalid_image')));
     }
-    // Android's legacy picker ignores the selection limit.
+    // Recovered images can exceed the limit, because a restart discards the removals of an unsaved edit.
     if (images.length > remainingCount) {
       showFailure(t('errors.photo_limit_reached'));
     }

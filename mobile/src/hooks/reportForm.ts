@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { type Resolver, useForm, useFormContext, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useMediaUploads } from './mediaUploads';
-import type { MediaUpload } from '../stores/mediaUploads';
-import type { Photo, Report, VoiceAttachment } from '../types/api';
+import { type ReportMedia, useReportMedia } from './mediaUploads';
+import type { Report } from '../types/api';
+import { omitMedia } from '../utils/reportMedia';
 import { validateReport } from '../utils/reportValidation';
 import type { ReportFormValues } from '../utils/reportValues';
 
@@ -30,11 +30,8 @@ export function useReportForm(defaultValues: ReportFormValues, storedOccurredAt?
 
 export const useReportFormContext = useFormContext<ReportFormValues>;
 
-interface ExistingMedia {
-  photos: Photo[];
-  voiceAttachments: VoiceAttachment[];
-  uploads: MediaUpload[];
-  /** Takes the id of any of the above. The removal is applied when the form is saved. */
+interface ExistingMedia extends ReportMedia {
+  /** Takes the id of a photo, a voice attachment or an upload. The removal is applied when the form is saved. */
   removeMedia(id: string): void;
 }
 
@@ -42,12 +39,11 @@ interface ExistingMedia {
 export function useExistingMedia(report: Report | undefined): ExistingMedia {
   const { control, setValue } = useReportFormContext();
   const removedIds = useWatch({ control, name: 'removedMediaIds' });
-  const uploads = useMediaUploads().filter(({ reportId }) => reportId === report?.id);
-  const isKept = ({ id }: { id: string }): boolean => !removedIds.includes(id);
+  const { photos, voiceAttachments, uploads } = useReportMedia(report && omitMedia(report, removedIds));
   return {
-    photos: report?.photos.filter(isKept) ?? [],
-    voiceAttachments: report?.voiceAttachments.filter(isKept) ?? [],
-    uploads: uploads.filter(isKept),
+    photos,
+    voiceAttachments,
+    uploads: uploads.filter(({ id }) => !removedIds.includes(id)),
     removeMedia: (id) => setValue('removedMediaIds', [...removedIds, id], userInputOptions),
   };
 }

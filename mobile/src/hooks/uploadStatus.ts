@@ -44,7 +44,7 @@ function getDraftStatusName(status: DraftStatus, errorCode: Draft['errorCode'], 
 /** Describes why `draft` has no case number yet. */
 export function useDraftStatus(draft: Draft): StatusAppearance & { label: string; explanation: string } {
   const { t } = useTranslation();
-  // Only the first draft of the queue is sent, and its failure holds up the others too.
+  // Only the first draft of the queue is sent, and its failure blocks the others too.
   const queueErrorCode = useStore(
     useAccount().drafts,
     (drafts) =>
@@ -52,7 +52,8 @@ export function useDraftStatus(draft: Draft): StatusAppearance & { label: string
       null,
   );
   const name = getDraftStatusName(draft.status, queueErrorCode, useIsOnline());
-  const reason = t([`errors.${draft.errorCode ?? 'unexpected'}`, 'errors.unexpected']);
+  // The explanation adds the full stop, which the messages of form fields lack.
+  const reason = t([`errors.${draft.errorCode ?? 'unexpected'}`, 'errors.unexpected']).replace(/\.$/, '');
   return {
     ...statusAppearances[name],
     label: t(`drafts.statuses.${name}`),

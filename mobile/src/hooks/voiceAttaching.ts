@@ -2,14 +2,14 @@ import { useDrafts } from './drafts';
 import { useMediaUploads } from './mediaUploads';
 import { useVoiceNotes } from './voiceNotes';
 import { parseNoteId } from '../services/voice/keys';
-import type { MediaUpload } from '../stores/mediaUploads';
+import { listVoiceNoteIds } from '../stores/mediaUploads';
 import { MAX_VOICE_NOTES_PER_REPORT, type VoiceNote } from '../stores/voiceNotes';
 import type { Report, VehicleType } from '../types/api';
 import { countDaysUntil } from '../utils/timestamps';
 
 export type VoiceNoteStatus = 'local' | 'in_draft' | 'queued' | 'attached' | 'transcript_only';
 
-export type AttachRestriction = 'already_attached' | 'limit_reached' | 'edit_window_closed';
+type AttachRestriction = 'already_attached' | 'limit_reached' | 'edit_window_closed';
 
 /** A report or a draft to which a note may be attached. */
 export interface AttachTarget {
@@ -22,10 +22,6 @@ export interface AttachTarget {
   restriction: AttachRestriction | null;
 }
 
-function getNoteIds(uploads: readonly MediaUpload[]): string[] {
-  return uploads.flatMap((upload) => (upload.kind === 'voice' ? [upload.voiceNoteId] : []));
-}
-
 export function useVoiceNoteStatus(note: VoiceNote): VoiceNoteStatus {
   const drafts = useDrafts();
   const uploads = useMediaUploads();
@@ -33,7 +29,7 @@ export function useVoiceNoteStatus(note: VoiceNote): VoiceNoteStatus {
   if (!note.audio) {
     return 'transcript_only';
   }
-  if (draft?.status === 'pending_upload' || getNoteIds(uploads).includes(note.id)) {
+  if (draft?.status === 'pending_upload' || listVoiceNoteIds(uploads).includes(note.id)) {
     return 'queued';
   }
   if (draft) {
@@ -61,7 +57,7 @@ export function useAttachTargets(noteId: string, reports: readonly Report[]): At
       return 'edit_window_closed';
     }
     return findRestriction(
-      getNoteIds(uploads.filter(({ reportId }) => reportId === report.id)),
+      listVoiceNoteIds(uploads.filter(({ reportId }) => reportId === report.id)),
       report.voiceAttachments.map(({ encKeyRef }) => parseNoteId(encKeyRef)),
     );
   }
@@ -74,7 +70,7 @@ export function useAttachTargets(noteId: string, reports: readonly Report[]): At
       restriction: findRestriction(values.voiceNoteIds, []),
     })),
     ...reports
-      .filter((report) => !drafts.some(({ reportId }) => reportId === report.id))
+      .filter((report) => !drafts.some(({ id }) => id === report.idempotencyKey))
       .map((report) => ({ ...report, restriction: findReportRestriction(report) })),
   ];
 }

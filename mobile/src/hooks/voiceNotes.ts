@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useDiscardUploads, useMediaUploads } from './mediaUploads';
 import { useAccount } from './useAccount';
 import { deleteVoiceNote } from '../services/voice/deletion';
 import { loadKey, parseNoteId } from '../services/voice/keys';
@@ -17,9 +18,15 @@ export function useVoiceNote(noteId: string): VoiceNote | undefined {
   return useStore(useAccount().voiceNotes, (notes) => notes[noteId]);
 }
 
+/** Returns a function that deletes a note and discards its queued uploads. */
 export function useDeleteVoiceNote(): (noteId: string) => Promise<void> {
   const account = useAccount();
-  return (noteId) => deleteVoiceNote(account, noteId);
+  const uploads = useMediaUploads();
+  const discardUploads = useDiscardUploads();
+  return async (noteId) => {
+    await discardUploads(uploads.filter((upload) => upload.kind === 'voice' && upload.voiceNoteId === noteId));
+    await deleteVoiceNote(account, noteId);
+  };
 }
 
 /** The local note that `attachment` was made from, while this phone still has it. */

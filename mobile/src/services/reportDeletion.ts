@@ -3,7 +3,7 @@ import { getAuthOptions } from './accountAuth';
 import { ignoreNotFound } from './apiError';
 import { discardDraft } from './drafts';
 import { evictReport } from './reportCache';
-import { listReportUploads, removeUpload } from './uploads/mediaUploads';
+import { deleteUpload, listReportUploads } from './uploads/mediaUploads';
 import { deleteReportVoiceKeys } from './voice/deletion';
 import { deleteReport as requestDeletion } from '../types/api/sdk.gen';
 
@@ -16,7 +16,7 @@ export async function deleteReport(account: AccountData, reportId: string): Prom
   if (draft) {
     await discardDraft(account, draft.id);
   }
-  await Promise.all(listReportUploads(account, reportId).map((upload) => removeUpload(account, upload)));
+  await Promise.all(listReportUploads(account, reportId).map((upload) => deleteUpload(account, upload)));
   await account.plates.deleteRecord(reportId);
   await deleteReportVoiceKeys(account, reportId);
   evictReport(account.queryClient, reportId);

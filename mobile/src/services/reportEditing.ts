@@ -1,10 +1,9 @@
 import type { AccountData } from './account';
 import { getAuthOptions } from './accountAuth';
-import { deleteUploadedPhoto, persistPhoto } from './photos';
+import { persistPhoto } from './photos';
 import { cacheReport } from './reportCache';
 import { savePlate } from './reportPlates';
-import { enqueueMedia, listReportUploads, removeUpload } from './uploads/mediaUploads';
-import { removeVoiceAttachment } from './voice/deletion';
+import { deleteUploadedMedia, discardUpload, enqueueMedia, listReportUploads } from './uploads/mediaUploads';
 import { findPlate } from '../stores/plates';
 import type { Report } from '../types/api';
 import { updateReport } from '../types/api/sdk.gen';
@@ -47,34 +46,17 @@ async function sendChangedFields(account: AccountData, { report, earlierValues, 
   return data;
 }
 
-/** Returns `report` without the deleted media. */
-async function deleteMedia(account: AccountData, report: Report, mediaIds: readonly string[]): Promise<Report> {
-  const isRemoved = ({ id }: { id: string }): boolean => mediaIds.includes(id);
-  await Promise.all([
-    ...report.photos.filter(isRemoved).map(({ id }) => deleteUploadedPhoto(account, id)),
-    ...report.voiceAttachments.filter(isRemoved).map((attachment) => removeVoiceAttachment(account, attachment)),
-  ]);
-  await Promise.all(
-    listReportUploads(account, report.id)
-      .filter(isRemoved)
-      .map((upload) => removeUpload(account, upload)),
-  );
-  return {
-    ...report,
-    photos: report.photos.filter((photo) => !isRemoved(photo)),
-    voiceAttachments: report.voiceAttachments.filter((attachment) => !isRemoved(attachment)),
-  };
-}
-
 /** Sends changes and deletions at once, and queues new media. Safe to repeat after a failed request. */
 export async function saveReportEdit(account: AccountData, edit: ReportEdit): Promise<void> {
   const { photos, voiceNoteIds, removedMediaIds } = edit.values;
   let report = await sendChangedFields(account, edit);
   try {
-    report = await deleteMedia(account, report, removedMediaIds);
+    report = await deleteUploadedMedia(account, report, removedMediaIds);
   } finally {
     cacheReport(account.queryClient, report);
   }
+  const removedUploads = listReportUploads(account, report.id).filter(({ id }) => removedMediaIds.includes(id));
+  await Promise.all(removedUploads.map((upload) => discardUpload(account, upload)));
   const persistedPhotos = await Promise.all(photos.map((photo) => persistPhoto(account, photo)));
   await enqueueMedia(account, report.id, { photos: persistedPhotos, voiceNoteIds });
 }

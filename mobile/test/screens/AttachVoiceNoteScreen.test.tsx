@@ -1,19 +1,18 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDraft } from '../../src/services/drafts';
-import { apiMock } from '../support/apiMock';
-import { buildPage, buildReport, getTimestampInDays } from '../support/factories';
+import { buildReport, getTimestampInDays } from '../support/factories';
 import { pressButton } from '../support/pressButton';
-import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
-import { buildVoiceAttachment, mockVoiceApi, storeVoiceNote } from '../support/voiceNotes';
+import { getCurrentRoute, openScreen } from '../support/renderApp';
+import { renderAppWithServer } from '../support/reportForm';
+import { createReportServer } from '../support/reportServer';
+import { buildVoiceAttachment, storeVoiceNote } from '../support/voiceNotes';
 
-async function openAttachScreen(report = buildReport()) {
-  apiMock.onGet('/reports/mine').reply(200, buildPage([report], { totalCount: 1 }));
-  apiMock.onGet('/reports/report-1').reply(200, report);
-  const { adapters, account } = await renderApp();
-  const note = await storeVoiceNote(account);
+async function openAttachScreen({ report = buildReport(), noteFields = {} } = {}) {
+  const { account, server } = await renderAppWithServer({ server: createReportServer([report]) });
+  const note = await act(() => storeVoiceNote(account, noteFields));
   await openScreen('AttachVoiceNote', { noteId: note.id });
-  return { account, note, records: mockVoiceApi(adapters) };
+  return { account, note, server };
 }
 
 function buildAttachments(...noteIds) {
@@ -21,21 +20,29 @@ function buildAttachments(...noteIds) {
 }
 
 test('says that the transcript is saved with the report before anything is uploaded', async () => {
-  const { records } = await openAttachScreen();
+  const { server } = await openAttachScreen();
 
   await pressButton(/270106-7K2QM/);
 
   expect(screen.getByText(/Its transcript is saved with the report/)).toBeOnTheScreen();
-  expect(records).toEqual([]);
+  expect(server.listAttachments()).toEqual([]);
+});
+
+test('does not mention a transcript that the note lacks', async () => {
+  await openAttachScreen({ noteFields: { transcript: '' } });
+
+  await pressButton(/270106-7K2QM/);
+
+  expect(screen.getByText(/only this phone can play it/)).not.toHaveTextContent(/transcript/);
 });
 
 test('attaching to a report uploads the note and opens that report', async () => {
-  const { records, note } = await openAttachScreen();
+  const { server, note } = await openAttachScreen();
 
   await pressButton(/270106-7K2QM/);
   await pressButton('Attach voice note');
 
-  await waitFor(() => expect(records).toMatchObject([{ attachment: { transcript: note.transcript } }]));
+  await waitFor(() => expect(server.listAttachments()).toMatchObject([{ transcript: note.transcript }]));
   expect(getCurrentRoute()).toMatchObject({ name: 'ReportDetail', params: { reportId: 'report-1' } });
 });
 
@@ -47,6 +54,17 @@ test('a new report starts with the note, its transcript and its time', async () 
   expect(Object.values(account.drafts.getState())).toMatchObject([
     { values: { voiceNoteIds: [note.id], description: note.transcript, occurredAt: note.createdAt } },
   ]);
+});
+
+test.each([
+  ['2027-01-09T11:49:00+01:00', 'Current location'],
+  ['2027-01-09T08:14:00+01:00', 'Choose the place'],
+])('at noon, a new report from a note of %s shows "%s"', async (createdAt, expectedTitle) => {
+  await openAttachScreen({ noteFields: { createdAt } });
+
+  await pressButton(/New report/);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('attaching to a draft adds the note to it', async () => {
@@ -64,7 +82,7 @@ test.each([
   ['Already has this note', () => ({ voiceAttachments: buildAttachments('note-1') })],
   ['Can no longer be edited', () => ({ editableUntil: getTimestampInDays(-1) })],
 ])('a report marked "%s" cannot be chosen', async (restriction, getOverrides) => {
-  await openAttachScreen(buildReport(getOverrides()));
+  await openAttachScreen({ report: buildReport(getOverrides()) });
 
   expect(await screen.findByText(restriction)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /270106-7K2QM/ })).toBeNull();

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { DESCRIPTION, queueDraft } from '../support/drafts';
+import { pressButton } from '../support/pressButton';
 import { getCurrentRoute } from '../support/renderApp';
-import { enterText, pressButton, renderAppWithServer } from '../support/reportForm';
+import { enterText, renderAppWithServer, restartApp } from '../support/reportForm';
 
 async function openPendingDraft() {
   const app = await renderAppWithServer();
@@ -59,6 +60,16 @@ test('closing the form of a pending draft queues it again', async () => {
   expect(server.reports).toEqual([]);
 
   await pressButton('Close');
+
+  expect(await screen.findByText('270109-CASE1')).toBeOnTheScreen();
+});
+
+test('a pending draft whose form is open at a termination is uploaded after the restart', async () => {
+  const app = await openPendingDraft();
+  await pressButton('Edit');
+
+  await restartApp(app);
+  await app.reconnect();
 
   expect(await screen.findByText('270109-CASE1')).toBeOnTheScreen();
 });

@@ -4,8 +4,9 @@ import { queryKeys } from '../../src/services/queryKeys';
 import { enqueueMedia } from '../../src/services/uploads/mediaUploads';
 import { storePhoto } from '../support/drafts';
 import { buildReport } from '../support/factories';
+import { pressButton } from '../support/pressButton';
 import { getCurrentRoute, openScreen } from '../support/renderApp';
-import { choosePhotos, enterText, pickTime, pressButton, renderAppWithServer } from '../support/reportForm';
+import { choosePhotos, enterText, pickTime, renderAppWithServer } from '../support/reportForm';
 import { createReportServer, faults } from '../support/reportServer';
 import { buildVoiceAttachment, storeVoiceNote } from '../support/voiceNotes';
 
@@ -135,10 +136,37 @@ describe('media', () => {
     expect(server.listRequests(/photos/)).toEqual([]);
   });
 
-  test('a voice attachment can be removed', async () => {
-    const { server } = await openEditForm({ voiceAttachments: [buildVoiceAttachment()] });
+  test('a queued photo that is removed in the form is deleted if it is uploaded before the save', async () => {
+    const { account, server } = await openEditForm();
+    await act(async () => enqueueMedia(account, 'report-1', { photos: [await storePhoto(account)], voiceNoteIds: [] }));
+    await pressButton('Remove photo 1');
+    await pressButton('Remove photo');
+    await act(() => account.uploadQueue.processQueue());
+    await act(() => jest.advanceTimersByTimeAsync(0));
 
-    await pressButton(/^Remove/);
+    await pressButton('Save changes');
+
+    expect(server.listRequests(/^POST .*photos$/)).toHaveLength(1);
+    expect(server.reports[0].photos).toEqual([]);
+  });
+
+  test('a queued voice note can be removed before it is sent', async () => {
+    const { account, server } = await openEditForm();
+    const { id } = await act(() => storeVoiceNote(account));
+    await act(() => enqueueMedia(account, 'report-1', { photos: [], voiceNoteIds: [id] }));
+
+    await pressButton(/^Remove voice note/);
+    await pressButton('Save changes');
+    await act(() => account.uploadQueue.processQueue());
+
+    expect(server.listRequests(/voice/)).toEqual([]);
+  });
+
+  test('a removed voice attachment is deleted only when the edit is saved', async () => {
+    const { server } = await openEditForm({ voiceAttachments: [buildVoiceAttachment()] });
+    await pressButton(/^Remove voice note/);
+    expect(server.listAttachments()).toHaveLength(1);
+
     await pressButton('Save changes');
 
     expect(server.reports[0].voiceAttachments).toEqual([]);

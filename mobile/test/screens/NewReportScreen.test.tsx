@@ -3,12 +3,12 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { DescriptionField } from '../../src/components/reportForm/DescriptionField';
 import { HomeScreen } from '../../src/screens/HomeScreen';
 import { DESCRIPTION } from '../support/drafts';
+import { pressButton } from '../support/pressButton';
 import { NOW } from '../support/renderApp';
 import {
   enterText,
   openNewReport,
   pickTime,
-  pressButton,
   renderAppWithServer,
   restartApp,
   saveWithDescription,
@@ -60,6 +60,14 @@ describe('saving', () => {
         shareDescriptionWithMatches: false,
       },
     ]);
+  });
+
+  test('is confirmed by haptic feedback', async () => {
+    const { adapters } = await openNewReport();
+
+    await saveWithDescription();
+
+    expect(adapters.haptics.playedFeedback).toEqual(['success']);
   });
 
   test('a double tap creates one report', async () => {

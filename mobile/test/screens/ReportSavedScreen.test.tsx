@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { queueDraft } from '../support/drafts';
+import { pressButton } from '../support/pressButton';
 import { getCurrentRoute } from '../support/renderApp';
-import { openNewReport, pressButton, saveWithDescription } from '../support/reportForm';
+import { openNewReport, saveWithDescription } from '../support/reportForm';
 
 test('shows pending without waiting for the server, and then the case number', async () => {
   const { server } = await openNewReport();

@@ -1,13 +1,10 @@
 import { createFakeAdapters } from '@sightline/fakes';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DESCRIPTION } from './drafts';
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 import { createReportServer } from './reportServer';
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

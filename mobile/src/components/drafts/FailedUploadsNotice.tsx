@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRemoveUploads, useRetryUploads } from '../../hooks/mediaUploads';
+import { useDiscardUploads, useRetryUploads } from '../../hooks/mediaUploads';
 import { statusAppearances } from '../../hooks/uploadStatus';
 import type { MediaUpload } from '../../stores/mediaUploads';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ interface FailedUploadsNoticeProps {
 export function FailedUploadsNotice({ title, uploads }: FailedUploadsNoticeProps): ReactNode {
   const { t } = useTranslation();
   const retryUploads = useRetryUploads();
-  const removeUploads = useRemoveUploads();
+  const discardUploads = useDiscardUploads();
   const [isConfirming, setIsConfirming] = useState(false);
   const [firstUpload] = uploads;
   if (!firstUpload) {
@@ -40,7 +40,7 @@ export function FailedUploadsNotice({ title, uploads }: FailedUploadsNoticeProps
           title={t('drafts.removeTitle')}
           message={firstUpload.kind === 'photo' ? t('photos.removeMessage') : t('drafts.removeVoiceMessage')}
           confirmLabel={t('drafts.confirmRemove')}
-          onConfirm={() => removeUploads(uploads)}
+          onConfirm={() => discardUploads(uploads)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoGallery } from './PhotoGallery';
 import { PhotoUploadBadge } from './PhotoUploadBadge';
-import { useReportUploads } from '../../hooks/mediaUploads';
+import { useReportMedia } from '../../hooks/mediaUploads';
 import type { Report } from '../../types/api';
 import type { AnyPhoto } from '../../types/photo';
 import { FailedUploadsNotice } from '../drafts/FailedUploadsNotice';
@@ -11,7 +11,8 @@ import { FailedUploadsNotice } from '../drafts/FailedUploadsNotice';
 /** A report's uploaded photos, followed by its queued ones. */
 export function ReportPhotos({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const uploads = useReportUploads(report.id).filter((upload) => upload.kind === 'photo');
+  const media = useReportMedia(report);
+  const uploads = media.uploads.filter((upload) => upload.kind === 'photo');
   const failedUploads = uploads.filter(({ status }) => status === 'failed');
 
   function renderBadge(photo: AnyPhoto): ReactNode {
@@ -21,7 +22,7 @@ export function ReportPhotos({ report }: { report: Report }): ReactNode {
 
   return (
     <>
-      <PhotoGallery photos={[...report.photos, ...uploads.map(({ photo }) => photo)]} renderOverlay={renderBadge} />
+      <PhotoGallery photos={[...media.photos, ...uploads.map(({ photo }) => photo)]} renderOverlay={renderBadge} />
       <FailedUploadsNotice title={t('photos.failed', { count: failedUploads.length })} uploads={failedUploads} />
     </>
   );

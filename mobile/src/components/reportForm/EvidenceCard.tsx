@@ -24,7 +24,7 @@ export function EvidenceCard({ formId, report }: EvidenceCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key: formKey } = useRoute();
-  const { attachments, noteIds, canAttachNote, setNoteIds, removeAttachment } = useFormVoiceNotes(report);
+  const { canAttachNote } = useFormVoiceNotes(report);
 
   function openDictation(): void {
     Keyboard.dismiss();
@@ -41,12 +41,7 @@ export function EvidenceCard({ formId, report }: EvidenceCardProps): ReactNode {
       </WrapRow>
       <DescriptionField />
       <ReportPhotoField formId={formId} report={report} />
-      <VoiceNoteField
-        attachments={attachments}
-        noteIds={noteIds}
-        onNoteIdsChange={setNoteIds}
-        onRemoveAttachment={removeAttachment}
-      />
+      <VoiceNoteField report={report} />
     </Card>
   );
 }

@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentPlayer } from './AttachmentPlayer';
 import { NotePlayer } from './NotePlayer';
 import { TranscriptExcerpt } from './TranscriptExcerpt';
-import { useReportUploads } from '../../hooks/mediaUploads';
+import { useReportMedia } from '../../hooks/mediaUploads';
 import { useVoicePlayer } from '../../hooks/useVoicePlayer';
 import { useVoiceNotes } from '../../hooks/voiceNotes';
-import { parseNoteId } from '../../services/voice/keys';
 import { spacing } from '../../styles/layout';
 import type { Report } from '../../types/api';
 import { UploadStatus } from '../drafts/UploadStatus';
@@ -16,17 +15,14 @@ import { UploadStatus } from '../drafts/UploadStatus';
 export function ReportVoiceAttachments({ report }: { report: Report }): ReactNode {
   const player = useVoicePlayer();
   const notes = useVoiceNotes();
-  const queuedNotes = useReportUploads(report.id).flatMap((upload) => {
+  const { voiceAttachments, uploads } = useReportMedia(report);
+  const queuedNotes = uploads.flatMap((upload) => {
     const note = upload.kind === 'voice' && notes.find(({ id }) => id === upload.voiceNoteId);
     return note ? [{ upload, note }] : [];
   });
-  // Between the upload of its audio and of its transcript, a note is both on the server and in the queue.
-  const attachments = report.voiceAttachments.filter(
-    ({ encKeyRef }) => !queuedNotes.some(({ note }) => note.id === parseNoteId(encKeyRef)),
-  );
   return (
     <>
-      {attachments.map((attachment) => (
+      {voiceAttachments.map((attachment) => (
         <View key={attachment.id} style={styles.recording}>
           <AttachmentPlayer player={player} attachment={attachment} />
           <TranscriptExcerpt transcript={attachment.transcript} />

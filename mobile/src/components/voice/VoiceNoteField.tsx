@@ -5,42 +5,29 @@ import { StyleSheet, View } from 'react-native';
 import { AttachmentPlayer } from './AttachmentPlayer';
 import { NotePlayer } from './NotePlayer';
 import { VoiceNotePickerSheet } from './VoiceNotePickerSheet';
+import { useFormVoiceNotes } from '../../hooks/useFormVoiceNotes';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useVoicePlayer } from '../../hooks/useVoicePlayer';
 import { useVoiceNotes } from '../../hooks/voiceNotes';
-import { MAX_VOICE_NOTES_PER_REPORT } from '../../stores/voiceNotes';
 import { spacing } from '../../styles/layout';
-import type { VoiceAttachment } from '../../types/api';
+import type { Report } from '../../types/api';
 import { toPhoneTimestamp } from '../../utils/timestamps';
+import { describeVoiceUpload } from '../../utils/voiceUploadNotice';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
 
-interface VoiceNoteFieldProps {
-  noteIds: readonly string[];
-  /** The recordings that an edited report already has on the server. */
-  attachments?: readonly VoiceAttachment[];
-  onNoteIdsChange(noteIds: string[]): void;
-  onRemoveAttachment?(attachment: VoiceAttachment): void;
-}
-
-/** The voice notes of a report form, as rows of the surrounding card. */
-export function VoiceNoteField({
-  noteIds,
-  attachments = [],
-  onNoteIdsChange,
-  onRemoveAttachment,
-}: VoiceNoteFieldProps): ReactNode {
+/** The voice notes of a report form, as rows of the surrounding card. `report` is the one that is being edited. */
+export function VoiceNoteField({ report }: { report?: Report }): ReactNode {
   const { t } = useTranslation();
   const player = useVoicePlayer();
-  const notes = useVoiceNotes();
+  const { attachments, notes, canAttachNote, addNote, removeNote, removeAttachment } = useFormVoiceNotes(report);
+  const availableNotes = useVoiceNotes().filter(
+    (note) => note.audio && !note.attachedReportId && !notes.includes(note),
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  // `noteIds` can name notes that have since been deleted.
-  const selectedNotes = noteIds.flatMap((noteId) => notes.filter(({ id }) => id === noteId));
-  const selectedIds = selectedNotes.map(({ id }) => id);
-  const availableNotes = notes.filter((note) => note.audio && !note.attachedReportId && !noteIds.includes(note.id));
-  const recordingCount = attachments.length + selectedNotes.length;
+  const recordings = [...attachments, ...notes];
 
   return (
     <>
@@ -48,27 +35,23 @@ export function VoiceNoteField({
         <RemovableRow
           key={attachment.id}
           timestamp={toPhoneTimestamp(attachment.createdAt)}
-          onRemove={() => onRemoveAttachment?.(attachment)}
+          onRemove={() => removeAttachment(attachment.id)}
         >
           <AttachmentPlayer player={player} attachment={attachment} />
         </RemovableRow>
       ))}
-      {selectedNotes.map((note) => (
-        <RemovableRow
-          key={note.id}
-          timestamp={note.createdAt}
-          onRemove={() => onNoteIdsChange(selectedIds.filter((id) => id !== note.id))}
-        >
+      {notes.map((note) => (
+        <RemovableRow key={note.id} timestamp={note.createdAt} onRemove={() => removeNote(note.id)}>
           <NotePlayer player={player} note={note} />
         </RemovableRow>
       ))}
-      {recordingCount > 0 && (
+      {recordings.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {t('voiceNotes.uploadNotice')}
-          {recordingCount >= MAX_VOICE_NOTES_PER_REPORT && ` ${t('errors.voice_limit_reached')}`}
+          {describeVoiceUpload(recordings, t)}
+          {!canAttachNote && ` ${t('errors.voice_limit_reached')}`}
         </Text>
       )}
-      {availableNotes.length > 0 && recordingCount < MAX_VOICE_NOTES_PER_REPORT && (
+      {availableNotes.length > 0 && canAttachNote && (
         <WrapRow>
           <Button
             isCompact
@@ -80,11 +63,7 @@ export function VoiceNoteField({
         </WrapRow>
       )}
       {isPickerOpen && (
-        <VoiceNotePickerSheet
-          notes={availableNotes}
-          onSelect={(noteId) => onNoteIdsChange([...selectedIds, noteId])}
-          onClose={() => setIsPickerOpen(false)}
-        />
+        <VoiceNotePickerSheet notes={availableNotes} onSelect={addNote} onClose={() => setIsPickerOpen(false)} />
       )}
     </>
   );

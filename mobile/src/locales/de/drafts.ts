@@ -17,7 +17,7 @@ export const drafts = {
       'Sightline ist gerade nicht erreichbar. Deine Meldung ist auf diesem Handy gesichert und wird von selbst hochgeladen.',
     dailyLimit:
       'Du kannst 20 Meldungen in 24 Stunden senden. Diese ist auf dem Handy gesichert und wird später von selbst hochgeladen.',
-    failed: '{{reason}}\nBearbeite die Meldung und speichere sie erneut.',
+    failed: '{{reason}}. Bearbeite die Meldung und speichere sie erneut.',
   },
   savedTitle: 'Meldung gespeichert',
   caseNumber: 'Fallnummer',

@@ -15,7 +15,7 @@ export const drafts = {
     offline: 'Your report is safe on this phone. It gets its case number once you are back online.',
     retrying: 'Sightline is unavailable right now. Your report is safe on this phone and uploads by itself.',
     dailyLimit: 'You can send 20 reports in 24 hours. This one is safe on this phone and uploads by itself later.',
-    failed: '{{reason}}\nEdit the report and save it again.',
+    failed: '{{reason}}. Edit the report and save it again.',
   },
   savedTitle: 'Report saved',
   caseNumber: 'Case number',

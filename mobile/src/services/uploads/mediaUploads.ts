@@ -1,16 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { getErrorCode, isTransientError } from './failures';
-import { type Media, type MediaUpload, sortUploads } from '../../stores/mediaUploads';
+import { getVoiceUploadId, type Media, type MediaUpload, sortUploads } from '../../stores/mediaUploads';
 import type { Report } from '../../types/api';
 import { getReport } from '../../types/api/sdk.gen';
+import { includesMedia, omitMedia } from '../../utils/reportMedia';
 import type { ReportValues } from '../../utils/reportValues';
 import type { AccountData } from '../account';
 import { getAuthOptions } from '../accountAuth';
+import { ignoreNotFound } from '../apiError';
 import { deleteUploadedPhoto, uploadPhoto } from '../photos';
 import { cacheReport } from '../reportCache';
 import { removeVoiceAttachment } from '../voice/deletion';
-import { parseNoteId } from '../voice/keys';
 import { uploadVoiceNote } from '../voice/upload';
 
 const MAX_RETRY_COUNT = 3;
@@ -42,7 +43,9 @@ export async function enqueueMedia(
 
   await Promise.all([
     ...photos.map((photo) => appendUpload(photo.id, { kind: 'photo', photo })),
-    ...voiceNoteIds.map((voiceNoteId) => appendUpload(`${reportId}.${voiceNoteId}`, { kind: 'voice', voiceNoteId })),
+    ...voiceNoteIds.map((voiceNoteId) =>
+      appendUpload(getVoiceUploadId(reportId, voiceNoteId), { kind: 'voice', voiceNoteId }),
+    ),
   ]);
 }
 
@@ -50,44 +53,57 @@ export function resetUpload(account: AccountData, upload: MediaUpload): Promise<
   return account.mediaUploads.saveRecord({ ...upload, status: 'pending', failureCount: 0, errorCode: null });
 }
 
-/** Deletes a photo's file first, so that none outlives its record. A voice note stays on the phone. */
-export async function removeUpload(account: AccountData, upload: MediaUpload): Promise<void> {
+/** A voice note's file belongs to the note, and stays. */
+async function deletePhotoFile({ adapters }: AccountData, upload: MediaUpload): Promise<void> {
   if (upload.kind === 'photo') {
-    await account.adapters.files.deleteFile(upload.photo.path);
+    await adapters.files.deleteFile(upload.photo.path);
   }
+}
+
+/** Removes `upload` from its report at once. The queue deletes its copy if a request has already arrived. */
+export async function discardUpload(account: AccountData, upload: MediaUpload): Promise<void> {
+  await account.mediaUploads.saveRecord({ ...upload, status: 'discarded' });
+  await deletePhotoFile(account, upload);
+}
+
+/** Deletes the file first, so that none outlives its record. */
+export async function deleteUpload(account: AccountData, upload: MediaUpload): Promise<void> {
+  await deletePhotoFile(account, upload);
   await account.mediaUploads.deleteRecord(upload.id);
 }
 
-function isQueued(account: AccountData, upload: MediaUpload): boolean {
-  return upload.id in account.mediaUploads.getState();
+/** Deletes the photos and voice attachments in `mediaIds` from the server. Resolves with `report` without them. */
+export async function deleteUploadedMedia(
+  account: AccountData,
+  report: Report,
+  mediaIds: readonly string[],
+): Promise<Report> {
+  const photos = report.photos.filter((photo) => includesMedia(mediaIds, photo));
+  const attachments = report.voiceAttachments.filter((attachment) => includesMedia(mediaIds, attachment));
+  await Promise.all([
+    ...photos.map(({ id }) => deleteUploadedPhoto(account, id)),
+    ...attachments.map((attachment) => removeVoiceAttachment(account, attachment)),
+  ]);
+  return omitMedia(report, mediaIds);
+}
+
+/** False if the user has discarded `upload`, or queued it again, since the step began. */
+function isUnchanged(account: AccountData, upload: MediaUpload): boolean {
+  return account.mediaUploads.getState()[upload.id] === upload;
 }
 
 async function fetchReport(account: AccountData, reportId: string): Promise<Report> {
   return (await getReport({ path: { id: reportId }, ...getAuthOptions(account) })).data;
 }
 
-/** Uploads the file, and deletes it from the server again if the user removed `upload` in the meantime. */
 async function sendFile(account: AccountData, upload: MediaUpload, onProgress: ProgressListener): Promise<void> {
   const { reportId } = upload;
-  if (upload.kind === 'photo') {
-    if ((await account.adapters.files.getSize(upload.photo.path)) === null) {
-      // The app was terminated during `removeUpload`.
-      return;
-    }
-    const photo = await uploadPhoto(account, { route: `/reports/${reportId}/photos`, photo: upload.photo, onProgress });
-    if (!isQueued(account, upload)) {
-      await deleteUploadedPhoto(account, photo.id);
-    }
-    return;
+  if (upload.kind === 'voice') {
+    return uploadVoiceNote(account, { noteId: upload.voiceNoteId, reportId, onProgress });
   }
-
-  await uploadVoiceNote(account, { noteId: upload.voiceNoteId, reportId, onProgress });
-  if (!isQueued(account, upload)) {
-    const { voiceAttachments } = await fetchReport(account, reportId);
-    const attachment = voiceAttachments.find(({ encKeyRef }) => parseNoteId(encKeyRef) === upload.voiceNoteId);
-    if (attachment) {
-      await removeVoiceAttachment(account, attachment);
-    }
+  // The file is missing if the app was terminated during `deleteUpload`.
+  if ((await account.adapters.files.getSize(upload.photo.path)) !== null) {
+    await uploadPhoto(account, { route: `/reports/${reportId}/photos`, photo: upload.photo, onProgress });
   }
 }
 
@@ -95,10 +111,10 @@ async function recordFailure(account: AccountData, upload: MediaUpload, error: u
   const errorCode = getErrorCode(error);
   if (errorCode === 'not_found') {
     // The report was deleted on another phone.
-    return removeUpload(account, upload);
+    return deleteUpload(account, upload);
   }
-  // Being offline or signed out uses up no retry.
-  if (isQueued(account, upload) && onlineManager.isOnline() && errorCode !== 'unauthenticated') {
+  // An attempt while offline or signed out does not count.
+  if (isUnchanged(account, upload) && onlineManager.isOnline() && errorCode !== 'unauthenticated') {
     const failureCount = upload.failureCount + 1;
     const status = isTransientError(errorCode) && failureCount <= MAX_RETRY_COUNT ? 'pending' : 'failed';
     await account.mediaUploads.saveRecord({ ...upload, status, failureCount, errorCode });
@@ -118,5 +134,18 @@ export async function uploadMedia(
     await recordFailure(account, upload, error);
     throw error;
   }
-  await removeUpload(account, upload);
+  if (isUnchanged(account, upload)) {
+    await deleteUpload(account, upload);
+  }
+}
+
+/** The queue's step for a `discarded` upload. */
+export async function finalizeDiscardedUpload(account: AccountData, upload: MediaUpload): Promise<void> {
+  const report = await fetchReport(account, upload.reportId).catch(ignoreNotFound);
+  if (report) {
+    cacheReport(account.queryClient, await deleteUploadedMedia(account, report, [upload.id]));
+  }
+  if (isUnchanged(account, upload)) {
+    await deleteUpload(account, upload);
+  }
 }

@@ -2,8 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 
 import { finalizeDiscardedDraft, finalizeUploadedDraft, uploadDraft } from './draftUploads';
-import { uploadMedia } from './mediaUploads';
-import type { Draft, DraftStatus } from '../../stores/drafts';
+import { finalizeDiscardedUpload, uploadMedia } from './mediaUploads';
+import { type Draft, sortDrafts } from '../../stores/drafts';
 import { type MediaUpload, sortUploads } from '../../stores/mediaUploads';
 import type { Report } from '../../types/api';
 import type { AccountData } from '../account';
@@ -30,6 +30,10 @@ interface Step {
   run(): Promise<void>;
 }
 
+function filterByStatus<Item extends { status: string }>(records: Item[], status: Item['status']): Item[] {
+  return records.filter((record) => record.status === status);
+}
+
 function createSteps<Item extends { id: string }>(records: Item[], runStep: (record: Item) => Promise<void>): Step[] {
   return records.map((record) => ({ recordId: record.id, run: () => runStep(record) }));
 }
@@ -53,16 +57,16 @@ export function createUploadQueue(account: AccountData): UploadQueue {
     return uploadMedia(account, upload, setProgress).finally(() => store.setState({ transfer: null }));
   }
 
-  /** In order of priority. Only the oldest pending draft and the oldest pending file are listed, so none overtakes. */
+  /** In order of priority. Only the oldest pending draft and the oldest pending file are listed, which keeps their order. */
   function listSteps(): Step[] {
-    const drafts = Object.values(account.drafts.getState()).sort((a, b) => (a.queuedAtMs ?? 0) - (b.queuedAtMs ?? 0));
-    const filterDrafts = (status: DraftStatus): Draft[] => drafts.filter((draft) => draft.status === status);
-    const pendingUploads = sortUploads(account.mediaUploads.getState()).filter(({ status }) => status === 'pending');
+    const drafts = sortDrafts(account.drafts.getState());
+    const uploads = sortUploads(account.mediaUploads.getState());
     return [
-      ...createSteps(filterDrafts('uploaded'), (draft) => finalizeUploadedDraft(account, draft)),
-      ...createSteps(filterDrafts('discarded'), (draft) => finalizeDiscardedDraft(account, draft)),
-      ...createSteps(filterDrafts('pending_upload').slice(0, 1), runDraftUpload),
-      ...createSteps(pendingUploads.slice(0, 1), runMediaUpload),
+      ...createSteps(filterByStatus(drafts, 'uploaded'), (draft) => finalizeUploadedDraft(account, draft)),
+      ...createSteps(filterByStatus(drafts, 'discarded'), (draft) => finalizeDiscardedDraft(account, draft)),
+      ...createSteps(filterByStatus(drafts, 'pending_upload').slice(0, 1), runDraftUpload),
+      ...createSteps(filterByStatus(uploads, 'discarded'), (upload) => finalizeDiscardedUpload(account, upload)),
+      ...createSteps(filterByStatus(uploads, 'pending').slice(0, 1), runMediaUpload),
     ];
   }
 

@@ -3,6 +3,7 @@ import { getNoteDirectoryName } from '../../stores/voiceNotes';
 import type { VoiceAttachment } from '../../types/api';
 import { deleteVoiceAttachment } from '../../types/api/sdk.gen';
 import type { AccountData } from '../account';
+import { getAuthOptions } from '../accountAuth';
 import { ignoreNotFound } from '../apiError';
 
 /** Also marks the key's local note as no longer attached to `reportId`. */
@@ -22,7 +23,7 @@ export async function deleteReportVoiceKeys(account: AccountData, reportId: stri
 
 /** Deletes `attachment` from the server, and only then its key. The local note stays. */
 export async function removeVoiceAttachment(account: AccountData, attachment: VoiceAttachment): Promise<void> {
-  await deleteVoiceAttachment({ path: { id: attachment.id } }).catch(ignoreNotFound);
+  await deleteVoiceAttachment({ path: { id: attachment.id }, ...getAuthOptions(account) }).catch(ignoreNotFound);
   await deleteKey(account, attachment.reportId, attachment.encKeyRef);
 }
 

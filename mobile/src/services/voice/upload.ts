@@ -1,5 +1,6 @@
 import { type AudioContent, encryptAudio } from './blob';
 import { getOrCreateKey } from './keys';
+import { getVoiceUploadId } from '../../stores/mediaUploads';
 import type { AudioFile } from '../../stores/voiceNotes';
 import type { VoiceAttachment } from '../../types/api';
 import { deleteVoiceAttachment, updateVoiceAttachment } from '../../types/api/sdk.gen';
@@ -51,7 +52,7 @@ export async function uploadVoiceNote(
       path: blobPath,
       encoding: 'binary',
       mimeType: 'application/octet-stream',
-      idempotencyKey: `${reportId}.${noteId}`,
+      idempotencyKey: getVoiceUploadId(reportId, noteId),
       onProgress,
     });
 

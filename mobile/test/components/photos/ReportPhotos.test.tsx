@@ -3,7 +3,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { enqueueMedia } from '../../../src/services/uploads/mediaUploads';
 import { storePhoto } from '../../support/drafts';
 import { buildReport } from '../../support/factories';
-import { pressButton, renderAppWithServer } from '../../support/reportForm';
+import { pressButton } from '../../support/pressButton';
+import { renderAppWithServer } from '../../support/reportForm';
 import { createReportServer, faults } from '../../support/reportServer';
 
 /** Opens a report with one uploaded photo and one queued photo. */
@@ -32,6 +33,18 @@ test('shows the progress of an uploading photo', async () => {
   await act(async () => void account.uploadQueue.processQueue());
 
   expect(screen.getByRole('img', { name: 'Uploading 40%' })).toBeOnTheScreen();
+});
+
+test('a photo whose response was lost is shown once', async () => {
+  const { account, server } = await openReport();
+  server.injectFault(/photos$/, faults.responseLost);
+  await act(() => account.uploadQueue.processQueue());
+
+  await act(() => account.queryClient.refetchQueries());
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  expect(server.reports[0].photos).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: /^Photo \d of/ })).toHaveLength(2);
 });
 
 test('Retry uploads a failed photo', async () => {

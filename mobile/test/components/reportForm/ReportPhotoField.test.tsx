@@ -2,8 +2,9 @@ import { createFakeAdapters } from '@sightline/fakes';
 import { screen } from '@testing-library/react-native';
 
 import { listPhotoFiles } from '../../support/drafts';
+import { pressButton } from '../../support/pressButton';
 import { getCurrentRoute } from '../../support/renderApp';
-import { choosePhotos, openNewReport, pressButton, restartApp, saveWithDescription } from '../../support/reportForm';
+import { choosePhotos, openNewReport, restartApp, saveWithDescription } from '../../support/reportForm';
 
 const MORNING_EXIF = { DateTimeOriginal: '2027:01:09 08:10:00', GPSLatitude: 48.137, GPSLongitude: 11.575 };
 
@@ -27,7 +28,7 @@ test('removing a photo deletes its file', async () => {
   expect(listPhotoFiles(adapters)).toHaveLength(1);
 });
 
-test('an unreadable photo does not cost the others', async () => {
+test('the other photos are added when one is unreadable', async () => {
   const { adapters } = await openNewReport();
   jest.spyOn(adapters.imageEncoder, 'encodeJpeg').mockRejectedValueOnce(new Error('Unsupported format'));
 

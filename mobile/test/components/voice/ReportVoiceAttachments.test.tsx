@@ -2,27 +2,24 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { enqueueMedia } from '../../../src/services/uploads/mediaUploads';
 import { uploadVoiceNote } from '../../../src/services/voice/upload';
-import { apiMock } from '../../support/apiMock';
 import { buildReport } from '../../support/factories';
 import { pressButton } from '../../support/pressButton';
-import { openScreen, renderApp } from '../../support/renderApp';
-import { listCacheFiles, listVoiceKeyNames, mockVoiceApi, storeVoiceNote } from '../../support/voiceNotes';
+import { openScreen } from '../../support/renderApp';
+import { renderAppWithServer } from '../../support/reportForm';
+import { createReportServer, faults } from '../../support/reportServer';
+import { listCacheFiles, listVoiceKeyNames, storeVoiceNote } from '../../support/voiceNotes';
 
-let adapters, account, note, records;
+let adapters, account, note, server;
 
 beforeEach(async () => {
-  ({ adapters, account } = await renderApp());
-  note = await storeVoiceNote(account);
-  records = mockVoiceApi(adapters);
-  apiMock
-    .onGet('/reports/report-1')
-    .reply(() => [200, buildReport({ voiceAttachments: records.map(({ attachment }) => attachment) })]);
+  ({ adapters, account, server } = await renderAppWithServer({ server: createReportServer([buildReport()]) }));
+  note = await act(() => storeVoiceNote(account));
 });
 
 const openReport = () => openScreen('ReportDetail', { reportId: 'report-1' });
 
 describe('an uploaded recording', () => {
-  beforeEach(() => uploadVoiceNote(account, { noteId: note.id, reportId: 'report-1' }));
+  beforeEach(() => act(() => uploadVoiceNote(account, { noteId: note.id, reportId: 'report-1' })));
 
   async function startPlayback() {
     await openReport();
@@ -41,7 +38,7 @@ describe('an uploaded recording', () => {
   test('leaves no temporary file once it has finished', async () => {
     const playback = await startPlayback();
 
-    act(() => playback.emitStatus({ isFinished: true }));
+    act(() => playback.emitStatus({ state: 'finished' }));
 
     expect(listCacheFiles(adapters)).toEqual([]);
   });
@@ -74,7 +71,7 @@ describe('an uploaded recording', () => {
   });
 
   test('is not played if it was changed on the server', async () => {
-    records[0].blob[100] ^= 1;
+    server.contents.get(server.listAttachments()[0].id)[100] ^= 1;
     await openReport();
 
     await pressButton(/^Play/);
@@ -109,6 +106,31 @@ describe('a queued recording', () => {
     await pressButton('Retry');
 
     await waitFor(() => expect(account.mediaUploads.getState()).toEqual({}));
-    expect(records).toHaveLength(1);
+    expect(server.listAttachments()).toHaveLength(1);
+  });
+
+  test('is deleted from the server when its note is deleted after a lost response', async () => {
+    server.injectFault(/^POST/, faults.responseLost);
+    await openReportAndUpload();
+    await act(() => account.uploadQueue.processQueue());
+    expect(server.listAttachments()).toHaveLength(1);
+    await openScreen('Tabs', { screen: 'VoiceNotes' });
+
+    await pressButton('Delete voice note');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(server.listAttachments()).toEqual([]));
+  });
+
+  test('no longer counts as failed once its note is deleted', async () => {
+    server.injectFault(/^POST/, () => [409, { code: 'voice_limit_reached' }]);
+    await openReportAndUpload();
+    await screen.findByRole('button', { name: 'Retry' });
+    await openScreen('Tabs', { screen: 'VoiceNotes' });
+
+    await pressButton('Delete voice note');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(account.mediaUploads.getState()).toEqual({}));
   });
 });

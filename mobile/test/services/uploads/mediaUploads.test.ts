@@ -1,5 +1,5 @@
 import { deleteReport } from '../../../src/services/reportDeletion';
-import { removeUpload, resetUpload } from '../../../src/services/uploads/mediaUploads';
+import { discardUpload, resetUpload } from '../../../src/services/uploads/mediaUploads';
 import { listPhotoFiles, queueDraft, startAccount, storePhoto } from '../../support/drafts';
 import { faults } from '../../support/reportServer';
 import { listVoiceKeyNames, storeVoiceNote } from '../../support/voiceNotes';
@@ -32,7 +32,7 @@ test('retries a photo 3 times, then keeps it', async () => {
   expect(listPhotoFiles(adapters)).toHaveLength(1);
 });
 
-test('attempts without a connection use up no retry', async () => {
+test('attempts without a connection are not counted', async () => {
   const { account, adapters, server, processQueue } = await startWithQueuedPhoto();
   server.injectFault(PHOTO_ROUTE, () => {
     adapters.network.setConnected(false);
@@ -71,7 +71,7 @@ test('a failed photo is uploaded after a reset', async () => {
   expect(server.reports[0].photos).toHaveLength(1);
 });
 
-test('the daily limit does not hold up the photos of an earlier report', async () => {
+test('the daily limit does not block the photos of an earlier report', async () => {
   const { account, server, processQueue } = await startWithQueuedPhoto();
   await queueDraft(account, 'draft-2');
   server.intercept = (processRequest, { idempotencyKey }) =>
@@ -85,7 +85,7 @@ test('the daily limit does not hold up the photos of an earlier report', async (
 test('a photo that is removed during its transfer is deleted from the server', async () => {
   const { account, server, processQueue } = await startWithQueuedPhoto();
   server.injectFault(PHOTO_ROUTE, (processRequest) =>
-    removeUpload(account, listUploads(account)[0]).then(processRequest),
+    discardUpload(account, listUploads(account)[0]).then(processRequest),
   );
 
   await processQueue();
@@ -97,12 +97,26 @@ test('a photo that is removed during its transfer is deleted from the server', a
 test('a recording that is removed during its transfer is deleted from the server', async () => {
   const { account, server, processQueue } = await startAccount();
   await queueDraft(account, 'draft-1', { voiceNoteIds: [(await storeVoiceNote(account)).id] });
-  server.injectFault(/voice$/, (processRequest) => removeUpload(account, listUploads(account)[0]).then(processRequest));
+  server.injectFault(/voice$/, (processRequest) =>
+    discardUpload(account, listUploads(account)[0]).then(processRequest),
+  );
 
   await processQueue();
 
   expect(server.listRequests(/voice$/)).toHaveLength(1);
   expect(server.reports[0].voiceAttachments).toEqual([]);
+});
+
+test('a photo that is removed after a lost response is deleted from the server', async () => {
+  const { account, server, processQueue } = await startWithQueuedPhoto();
+  server.injectFault(PHOTO_ROUTE, faults.responseLost);
+  await processQueue();
+  expect(server.reports[0].photos).toHaveLength(1);
+
+  await discardUpload(account, listUploads(account)[0]);
+  await processQueue();
+
+  expect(server.reports[0].photos).toEqual([]);
 });
 
 test('drops the photos of a report that another phone has deleted', async () => {
