@@ -76,7 +76,7 @@ async def verify_sign_in_code(
     database: Database, settings: Settings, *, email: str, code: str, now: datetime
 ) -> SignInResult:
     email_hash = _hash_email(email, settings)
-    code_hash = _hash_code("".join(code.split()), email, settings)
+    code_hash = _hash_code(code, email, settings)
     async with database.begin() as session:
         if await _consume_code(session, email_hash=email_hash, code_hash=code_hash, now=now):
             user = await _get_or_create_user(session, email_hash=email_hash, now=now)

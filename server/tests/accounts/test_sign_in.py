@@ -44,6 +44,8 @@ async def test_first_sign_in_creates_a_user_with_a_random_pseudonym(verify_code,
     ("first_email", "second_email", "is_same_account"),
     [
         (" Rider@Example.ORG", "rider@example.org", True),
+        ("\u202arider@example.org\u202c", "rider@example.org", True),
+        ("rider\N{FULLWIDTH COMMERCIAL AT}example.org \u200b", "rider@example.org", True),
         ("rider@bücher.example", "rider@xn--bcher-kva.example", True),
         ("rider+bike@example.org", "rider@example.org", False),
     ],
@@ -62,8 +64,16 @@ async def test_malformed_address_is_refused(request_code, email):
     assert get_error(await request_code(email)) == (422, "invalid_email")
 
 
-async def test_code_pasted_with_spaces_is_accepted(verify_code, code):
-    assert (await verify_code(f" {code[:3]} {code[3:]}\n")).status_code == 200
+@pytest.mark.parametrize("template", [" {} {}\r\n", "{}-{}", "\u202a{}\u200b{}\u202c"])
+async def test_code_pasted_with_separators_is_accepted(verify_code, code, template):
+    assert (await verify_code(template.format(code[:3], code[3:]))).status_code == 200
+
+
+@pytest.mark.parametrize("zero", ["\N{ARABIC-INDIC DIGIT ZERO}", "\N{FULLWIDTH DIGIT ZERO}"])
+async def test_code_in_digits_of_another_script_is_accepted(verify_code, code, zero):
+    typed_code = "".join(chr(ord(zero) + int(digit)) for digit in code)
+
+    assert (await verify_code(typed_code)).status_code == 200
 
 
 async def test_wrong_code_is_refused(verify_code, wrong_code):
