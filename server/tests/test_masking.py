@@ -21,6 +21,13 @@ def mask_with_plate(text, plate):
         "rider@example.org",
         "first.last+tag@mail.example.co.uk",
         "rad'fahrer@beispiel-straße.example",
+        "mu\N{COMBINING DIAERESIS}ller@163.example",
+        "rider\N{ZERO WIDTH SPACE}@exam\N{SOFT HYPHEN}ple.org",
+        "RIDER@EXAMPLE.ORG",
+        "rider @ example.org",
+        "rider (at) example.org",
+        "rider@example",
+        "0171\N{ZERO WIDTH SPACE}234\N{WORD JOINER}5678",
         "+49 171 2345678",
         "+44 (0)20 7946 0958",
         "(+49) 30 123456",
@@ -61,14 +68,22 @@ def test_text_next_to_a_phone_number_stays(text, expected):
         "On 06.01.2027 17:42 and again 2027-01-08 08:10:30",
         "On 6/1/27 17.42, between 08:10-08:15",
         "Between 08.10-08.15 on 6 Jan 2027",
+        "On 6 Jan 2027 17.42 and on Jan 8 2027 5.42pm",
+        "Hit me @ 17.42, again today@8.10, both @ St.Pauli",
         "Doing 100-120 km/h in a 30 zone, then 50 mph",
         "On the A100, the B 96 and the M25 near the A1234",
         "ON THE A 100 AT 120 KM/H",
         "A BMW X5 with 1.5 m or 30 cm to spare",
-        "Too close 🚲 Łódź <b>&",
     ],
 )
 def test_dates_times_speeds_and_road_numbers_stay(text):
+    assert mask_with_plate(text, "B-AB 123") == text
+
+
+@pytest.mark.parametrize(
+    "text", ["Too close 🚲 Łódź <b>&", "🚴\N{ZERO WIDTH JOINER}♀", "Bus 1234\r\n5678 steps"]
+)
+def test_markup_emoji_sequences_and_line_breaks_stay(text):
     assert mask_with_plate(text, "B-AB 123") == text
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.contacts.service import stop_open_requests
 from sightline.locks import lock_users
-from sightline.masking import mask_description
+from sightline.masking import mask_description_async
 from sightline.models import (
     BlockRecord,
     ContactRequestRecord,
@@ -26,13 +26,13 @@ async def create_flag(
     """Store a flag. A repeat keeps the first copy, unless a moderator has already reviewed it."""
     content = await _lock_target(session, user_id=user_id, target=flag, now=now)
     # Flags are not encrypted, so they must hold no plate or contact detail.
-    mask_text = partial(mask_description, plate_hash=content.plate_hash, pepper=plate_pepper)
+    mask_text = partial(mask_description_async, plate_hash=content.plate_hash, pepper=plate_pepper)
     key = {"flagger_id": user_id, "target_type": flag.target_type, "target_id": flag.target_id}
     values = {
         "author_id": content.author_id,
         "report_id": content.report_id,
-        "reason": mask_text(flag.reason),
-        "flagged_text": content.text and mask_text(content.text),
+        "reason": await mask_text(flag.reason),
+        "flagged_text": content.text and await mask_text(content.text),
         "created_at": now,
         "reviewed_at": None,
     }

@@ -2,14 +2,11 @@
 
 from collections.abc import Mapping
 from datetime import datetime
-from functools import partial
 from typing import Any
-
-from anyio import to_thread
 
 from sightline.errors import ApiError, ErrorCode
 from sightline.geo import Position, encode_geohash7, get_cell_centre
-from sightline.masking import mask_description
+from sightline.masking import mask_description_async
 from sightline.plates import hash_plate
 from sightline.reports import rules
 from sightline.reports.schemas import ReportCreate, ReportUpdate
@@ -18,8 +15,6 @@ ColumnValues = dict[str, Any]
 
 CRITERIA_COLUMNS = {"occurred_at", "lat", "lng", "plate_hash", "vehicle_type"}
 CONTENT_COLUMNS = CRITERIA_COLUMNS | {"utc_offset_minutes", "vehicle_colour", "description"}
-# Masking a shorter text costs less than a thread switch; a longer one would stall the event loop.
-MAX_INLINE_MASKING_LENGTH = 500
 
 
 async def build_new_columns(body: ReportCreate, *, pepper: str, now: datetime) -> ColumnValues:
@@ -28,7 +23,9 @@ async def build_new_columns(body: ReportCreate, *, pepper: str, now: datetime) -
         **values,
         **_derive_time_columns(body.occurred_at, now=now),
         **_derive_position_columns(Position(body.lat, body.lng)),
-        "masked_description": await _mask_text(body.description, values["plate_hash"], pepper),
+        "masked_description": await mask_description_async(
+            body.description, plate_hash=values["plate_hash"], pepper=pepper
+        ),
         "appeal_expires_at": now + rules.APPEAL_DURATION if body.seek_witnesses else None,
         "plate_version": 0,
         "hidden_at": None,
@@ -51,13 +48,15 @@ async def build_changed_columns(
     if changes.keys() & {"lat", "lng"}:
         changes |= _derive_position_columns(Position(edited["lat"], edited["lng"]))
     if "description" in changes:
-        changes["masked_description"] = await _mask_text(
-            edited["description"], stored["plate_hash"], pepper
+        changes["masked_description"] = await mask_description_async(
+            edited["description"], plate_hash=stored["plate_hash"], pepper=pepper
         )
     if "plate_hash" in changes:
         # Masking the masked text again keeps the previous plate hidden as well.
         masked_text = changes.get("masked_description", stored["masked_description"])
-        changes["masked_description"] = await _mask_text(masked_text, edited["plate_hash"], pepper)
+        changes["masked_description"] = await mask_description_async(
+            masked_text, plate_hash=edited["plate_hash"], pepper=pepper
+        )
         changes["plate_version"] = stored["plate_version"] + 1
     if edited["seek_witnesses"] and stored["appeal_expires_at"] is None:
         changes["appeal_expires_at"] = now + rules.APPEAL_DURATION
@@ -92,8 +91,3 @@ def _derive_position_columns(position: Position) -> ColumnValues:
     rules.validate_position(position)
     cell = get_cell_centre(position)
     return {"geohash7": encode_geohash7(position), "cell_lat": cell.lat, "cell_lng": cell.lng}
-
-
-async def _mask_text(text: str, plate_hash: bytes | None, pepper: str) -> str:
-    mask = partial(mask_description, text, plate_hash=plate_hash, pepper=pepper)
-    return mask() if len(text) <= MAX_INLINE_MASKING_LENGTH else await to_thread.run_sync(mask)
