@@ -1,3 +1,4 @@
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
@@ -67,7 +68,7 @@ async def test_file_of_an_unfinished_upload_is_deleted_after_an_hour(
     await execute_sql(
         "INSERT INTO unreferenced_files VALUES (:id, :now)", id=storage_id, now=clock()
     )
-    await resources.media_store.write_file(storage_id, b"content")
+    await resources.media_store.write_file(storage_id, BytesIO(b"content"))
 
     await run_cleanup_after(minutes=minutes)
 

@@ -27,7 +27,7 @@ async def stage_files(
     database: Database,
     media_store: MediaStore,
     *,
-    files: Mapping[UUID, IO[bytes] | bytes],
+    files: Mapping[UUID, IO[bytes]],
     now: datetime,
 ) -> AsyncIterator[None]:
     """Store `files`, and delete them on exit unless `unlist_files` was committed."""

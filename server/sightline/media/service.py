@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterable
+from io import BytesIO
 from typing import IO
 from uuid import UUID, uuid4
 
@@ -31,7 +32,10 @@ async def add_photo(
         database,
         media_store,
         upload,
-        files={storage_id: image.jpeg, thumbnail_storage_id: image.thumbnail_jpeg},
+        files={
+            storage_id: BytesIO(image.jpeg),
+            thumbnail_storage_id: BytesIO(image.thumbnail_jpeg),
+        },
         column_values={
             "storage_id": storage_id,
             "thumbnail_storage_id": thumbnail_storage_id,

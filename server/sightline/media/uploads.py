@@ -112,7 +112,7 @@ async def save_upload(
     media_store: MediaStore,
     upload: Upload,
     *,
-    files: Mapping[UUID, IO[bytes] | bytes],
+    files: Mapping[UUID, IO[bytes]],
     column_values: Mapping[str, object],
 ) -> MediaRecord:
     """Store `files`, then insert their row. No connection is held while they are stored."""
