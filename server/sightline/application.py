@@ -59,9 +59,8 @@ def create_api() -> FastAPI:
         responses=DOCUMENTED_ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
         redirect_slashes=False,
-        # Both pages would load scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        # Also turns off /docs and /redoc, which load scripts from a third party.
+        openapi_url=None,
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -56,6 +56,11 @@ async def test_route_treats_another_users_resource_as_missing(third_client, scen
     assert response.text == (await send_valid_request(third_client, route, uuid4())).text
 
 
+@pytest.mark.parametrize("path", ["/docs", "/redoc", "/openapi.json"])
+async def test_framework_documentation_is_not_served(anonymous_client, path):
+    assert get_error(await anonymous_client.get(path)) == (404, "not_found")
+
+
 def test_every_path_parameter_is_covered():
     routes = {route for route in ROUTES if "{" in route.replace("{id}", "")} - PUBLIC_ROUTES
 
