@@ -85,5 +85,7 @@ async def send_notifications(
 
 async def publish_events(session: AsyncSession, events: Sequence[SocketEvent]) -> None:
     """Queue `events`. PostgreSQL delivers them to every worker when the transaction commits."""
+    if not events:
+        return
     payloads = [json.dumps(event._asdict(), default=str) for event in events]
     await session.execute(NOTIFY_LISTENERS, {"payloads": payloads})

@@ -28,12 +28,11 @@ from sightline.models import (
     ReportRecord,
     TargetType,
 )
-from sightline.notifications.delivery import (
-    EventName,
-    NewNotification,
-    SocketEvent,
-    publish_events,
-    send_notifications,
+from sightline.notifications.delivery import NewNotification, send_notifications
+from sightline.offers.events import (
+    SELECT_REPORTER_BY_OFFER,
+    SELECT_WITNESS_BY_OFFER,
+    publish_offer_events,
 )
 from sightline.offers.queries import get_own_offer, get_received_offer
 from sightline.offers.schemas import OwnOffer, ReceivedOffer
@@ -42,9 +41,11 @@ from sightline.rows import fetch_row
 from sightline.visibility import IS_APPEAL_OPEN, IS_OFFER_VISIBLE_TO_REPORTER, is_blocked_by_viewer
 
 OFFER_ID = bindparam("id", type_=Uuid())
-SELECT_REPORTER = select(ReportRecord.owner_id).join(OfferRecord).where(OfferRecord.id == OFFER_ID)
-SELECT_REPORTER_OF_OWN_OFFER = SELECT_REPORTER.where(OfferRecord.witness_id == bindparam("user_id"))
-SELECT_REPORTER_OF_VISIBLE_OFFER = SELECT_REPORTER.where(IS_OFFER_VISIBLE_TO_REPORTER)
+SELECT_REPORTER_OF_OWN_OFFER = (
+    select(ReportRecord.owner_id)
+    .join(OfferRecord)
+    .where(OfferRecord.id == OFFER_ID, OfferRecord.witness_id == bindparam("user_id"))
+)
 DELETE_OFFER_DEPENDENTS = (
     delete(PhotoRecord).where(PhotoRecord.offer_id == OFFER_ID),
     delete(NotificationRecord).where(NotificationRecord.offer_id == OFFER_ID),
@@ -95,7 +96,7 @@ async def add_offer_photo(
 ) -> Photo:
     photo = await add_photo(database, media_store, upload, file=file)
     async with database.begin() as session:
-        await _publish_change_to_reporter(session, offer_id=upload.parent_id)
+        await publish_offer_events(session, SELECT_REPORTER_BY_OFFER, offer_id=upload.parent_id)
     return photo
 
 
@@ -108,7 +109,7 @@ async def withdraw_offer(
             session, SELECT_REPORTER_OF_OWN_OFFER, {"id": offer_id, "user_id": user_id}
         )
         await lock_users(session, user_ids=[user_id, offer.owner_id])
-        await _publish_change_to_reporter(session, offer_id=offer_id)
+        await publish_offer_events(session, SELECT_REPORTER_BY_OFFER, offer_id=offer_id)
         await session.execute(
             update(OfferRecord)
             .filter_by(id=offer_id)
@@ -124,7 +125,7 @@ async def withdraw_offer(
 async def acknowledge_offer(
     session: AsyncSession, *, user_id: UUID, offer_id: UUID, now: datetime
 ) -> ReceivedOffer:
-    offer = await fetch_row(
+    await fetch_row(
         session,
         update(OfferRecord)
         .where(
@@ -134,11 +135,9 @@ async def acknowledge_offer(
             IS_OFFER_VISIBLE_TO_REPORTER,
         )
         .values(status=OfferStatus.ACKNOWLEDGED)
-        .returning(OfferRecord.witness_id),
+        .returning(OfferRecord.id),
     )
-    await publish_events(
-        session, [SocketEvent(offer.witness_id, EventName.WITNESS_OFFER, offer_id)]
-    )
+    await publish_offer_events(session, SELECT_WITNESS_BY_OFFER, offer_id=offer_id)
     return await get_received_offer(session, user_id=user_id, offer_id=offer_id, now=now)
 
 
@@ -189,9 +188,3 @@ async def _deliver_offer(session: AsyncSession, offer: OfferRecord, *, reporter_
         reporter_id, NotificationType.WITNESS_OFFER, ref_id=offer.id, report_id=offer.report_id
     )
     await send_notifications(session, [notification], now=offer.created_at)
-
-
-async def _publish_change_to_reporter(session: AsyncSession, *, offer_id: UUID) -> None:
-    reporter_id = await session.scalar(SELECT_REPORTER_OF_VISIBLE_OFFER, {"id": offer_id})
-    if reporter_id is not None:
-        await publish_events(session, [SocketEvent(reporter_id, EventName.WITNESS_OFFER, offer_id)])

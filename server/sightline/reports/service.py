@@ -19,6 +19,7 @@ from sightline.matches.matching import (
 )
 from sightline.matches.rules import MatchableReport
 from sightline.models import RateLimitKind, ReportRecord
+from sightline.offers.events import SELECT_WITNESSES_BY_REPORTS, publish_offer_events
 from sightline.rate_limits import consume_daily_limit
 from sightline.reports.columns import (
     CRITERIA_COLUMNS,
@@ -125,12 +126,14 @@ async def delete_own_reports(session: AsyncSession, *, owner_id: UUID) -> None:
 
 
 async def _delete_reports(session: AsyncSession, reports: list[MatchableReport]) -> None:
-    any_report_id = any_(literal([report.id for report in reports], ARRAY(Uuid())))
+    report_ids = [report.id for report in reports]
+    any_report_id = any_(literal(report_ids, ARRAY(Uuid())))
     await lock_matching(session, reports)
     await publish_match_removals(
         session,
         and_(MATCH_SIDES.c.report_id == any_report_id, MATCH_SIDES.c.invalidated_at.is_(None)),
     )
+    await publish_offer_events(session, SELECT_WITNESSES_BY_REPORTS, report_ids=report_ids)
     await session.execute(delete(ReportRecord).where(ReportRecord.id == any_report_id))
 
 

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.locks import LockNamespace, acquire_advisory_locks
 from sightline.models import RateLimitEventRecord, SignInCodeRecord, UserRecord
+from sightline.offers.events import SELECT_REPORTERS_BY_WITNESS, publish_offer_events
 from sightline.reports.service import delete_own_reports
 from sightline.rows import fetch_row
 from sightline.users.schemas import User, UserUpdate
@@ -28,6 +29,7 @@ async def delete_user(session: AsyncSession, *, user_id: UUID) -> None:
     await acquire_advisory_locks(session, namespace=LockNamespace.ACCOUNT_DELETION, keys=[0])
     # The cascade would delete the reports too, but without taking the matching locks.
     await delete_own_reports(session, owner_id=user_id)
+    await publish_offer_events(session, SELECT_REPORTERS_BY_WITNESS, user_id=user_id)
     email_hash = await session.scalar(
         delete(UserRecord).where(UserRecord.id == user_id).returning(UserRecord.email_hash)
     )

@@ -38,6 +38,26 @@ async def test_witness_is_told_of_the_acknowledgement(reporter, witness, offer, 
     assert await socket.receive_event() == build_event("witness_offer", offer)
 
 
+async def test_witness_is_told_of_the_reports_deletion(
+    reporter, witness, appeal, offer, connect_socket
+):
+    socket = await connect_socket(witness)
+
+    await reporter.delete(f"/reports/{appeal['id']}")
+
+    assert await socket.receive_event() == build_event("witness_offer", offer)
+
+
+async def test_reporter_is_told_when_the_witness_deletes_their_account(
+    reporter, witness, offer, connect_socket
+):
+    socket = await connect_socket(reporter)
+
+    await witness.delete("/users/me")
+
+    assert await socket.receive_event() == build_event("witness_offer", offer)
+
+
 async def test_recipient_follows_a_request_by_ids_only(
     first_client, second_client, match, connect_socket
 ):
