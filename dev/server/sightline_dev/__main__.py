@@ -6,6 +6,7 @@ import sys
 from argparse import ArgumentParser, Namespace
 from pathlib import Path
 
+import asyncpg
 import uvicorn
 from starlette.middleware.cors import CORSMiddleware
 
@@ -22,15 +23,17 @@ from sightline_dev.seed import TEST_LOGINS, seed_database
 from sightline_dev.settings import create_settings
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
+DATABASE_SETUP_ERRORS = (
+    DatabaseUnavailableError,
+    asyncpg.ClientConfigurationError,
+    asyncpg.InsufficientPrivilegeError,
+)
 
 
 def parse_arguments() -> Namespace:
     parser = ArgumentParser(prog="python -m sightline_dev", description=__doc__)
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
-    parser.add_argument(
-        "--public-url", help="base of verification links (default: http://localhost:PORT)"
-    )
     parser.add_argument(
         "--data-directory",
         type=Path,
@@ -49,7 +52,7 @@ async def serve_api(database_url: str, arguments: Namespace) -> None:
     settings = create_settings(
         database_url=database_url,
         media_directory=arguments.data_directory / "media",
-        public_url=arguments.public_url or f"http://localhost:{arguments.port}",
+        public_url=f"http://localhost:{arguments.port}",
     )
     if not arguments.temporary_database:
         await seed_database(settings)
@@ -81,10 +84,11 @@ def main() -> None:
         else:
             prepare_database(database_url)
             asyncio.run(serve_api(database_url, arguments))
-    except DatabaseUnavailableError as error:
+    except DATABASE_SETUP_ERRORS as error:
         sys.exit(
-            f"Cannot connect to PostgreSQL at {remove_credentials(database_url)} "
-            f"({error.__cause__}). Start it, or set DATABASE_URL."
+            f"Cannot use PostgreSQL at {remove_credentials(database_url)} "
+            f"({error.__cause__ or error}). "
+            "Start it with a role for you that may create databases, or set DATABASE_URL."
         )
 
 
