@@ -6,7 +6,7 @@ from hashlib import sha256
 from io import BytesIO
 from typing import IO, NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from sightline.errors import ApiError, ErrorCode
 
@@ -15,6 +15,7 @@ MAX_PIXEL_COUNT = 50_000_000
 PHOTO_EDGE_PX = 2560
 THUMBNAIL_EDGE_PX = 480
 JPEG_QUALITY = 88
+UPRIGHT_ORIENTATION = 1
 
 DECODING_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
 
@@ -37,10 +38,10 @@ async def process_image(file: IO[bytes]) -> ProcessedImage:
 def _convert_image(file: IO[bytes]) -> ProcessedImage:
     try:
         image = _decode_pixels(file)
+        jpeg = _encode_jpeg(image)
     except DECODING_ERRORS:
         raise ApiError(ErrorCode.INVALID_IMAGE, field="file") from None
     width, height = image.size
-    jpeg = _encode_jpeg(image)
     image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
     return ProcessedImage(jpeg, _encode_jpeg(image), width, height, sha256(jpeg).hexdigest())
 
@@ -52,13 +53,23 @@ def _decode_pixels(file: IO[bytes]) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise ApiError(ErrorCode.INVALID_IMAGE, field="file")
         source.thumbnail((PHOTO_EDGE_PX, PHOTO_EDGE_PX), reducing_gap=1)
-        ImageOps.exif_transpose(source, in_place=True)
+        orientation = _read_orientation(source)
         # `convert` would clip 16-bit grey values to white instead of scaling them.
         eight_bit = source.point(lambda value: value / 257) if source.mode == "I;16" else source
         foreground = eight_bit.convert("RGBA")
     image = Image.new("RGB", foreground.size, "white")
     image.paste(foreground, mask=foreground)
+    # On `source`, this would also rewrite the other EXIF tags, and fail on a malformed one.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
+
+
+def _read_orientation(image: Image.Image) -> int:
+    try:
+        return int(image.getexif().get(ExifTags.Base.Orientation, UPRIGHT_ORIENTATION))
+    except Exception:  # Pillow's EXIF parser raises many types.
+        return UPRIGHT_ORIENTATION
 
 
 def _encode_jpeg(image: Image.Image) -> bytes:

@@ -84,6 +84,25 @@ async def test_photo_with_exif_orientation_6_is_upright(convert_image):
     assert (image.size, image.getpixel((16, 8)), image.getpixel((16, 56))) == ((32, 64), 255, 0)
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+async def test_photo_with_a_mistyped_exif_tag_is_upright(convert_image, image_format):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "text"})
+    make_tag, numeric_tag = ExifTags.Base.Make.to_bytes(2), ExifTags.Base.YResolution.to_bytes(2)
+    mistyped_exif = exif.tobytes().replace(make_tag, numeric_tag)
+
+    image = await convert_image(build_image(image_format=image_format, exif=mistyped_exif))
+
+    assert image.size == (48, 64)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+async def test_photo_with_unreadable_exif_is_accepted(convert_image, image_format):
+    image = await convert_image(build_image(image_format=image_format, exif=b"Exif\0\0unreadable"))
+
+    assert image.size == (64, 48)
+
+
 @pytest.mark.parametrize(("size", "expected"), [("full", (2560, 640)), ("thumbnail", (480, 120))])
 async def test_large_photo_is_scaled_down(convert_image, size, expected):
     image = await convert_image(build_image(size=(4000, 1000)), size=size)
@@ -112,6 +131,7 @@ async def test_report_lists_its_photos_in_upload_order(first_client, report):
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
         pytest.param(build_image(image_format="GIF"), id="gif"),
         pytest.param(build_image(size=(640, 480))[:-2000], id="truncated"),
+        pytest.param(build_image(size=(10_000, 1)), id="empty when scaled"),
         pytest.param(build_png_with_declared_size(10_000, 10_000), id="100 megapixels"),
         pytest.param(build_png_with_declared_size(60_000, 60_000), id="3600 megapixels"),
     ],
