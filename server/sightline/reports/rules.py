@@ -38,7 +38,7 @@ def round_time_down(time: datetime) -> datetime:
 
 
 def get_utc_offset_minutes(time: datetime) -> int:
-    return (time.utcoffset() or timedelta()) // timedelta(minutes=1)
+    return int((time.utcoffset() or timedelta()) / timedelta(minutes=1))
 
 
 def convert_to_local_time(time: datetime, utc_offset_minutes: int) -> datetime:

@@ -23,7 +23,7 @@ def parse_plate(text: str) -> str:
 def parse_iso_datetime(value: object) -> datetime:
     """Accept only ISO 8601. Pydantic alone also accepts Unix timestamps, which have no offset."""
     try:
-        return datetime.fromisoformat(str(value))
+        return datetime.fromisoformat(str(value).strip().upper())
     except ValueError:
         raise ValueError("expected an ISO 8601 date and time with a UTC offset") from None
 

@@ -102,6 +102,18 @@ async def test_time_keeps_its_utc_offset(first_client, occurred_at):
     assert (await reload_report(first_client, report))["occurredAt"] == occurred_at
 
 
+@pytest.mark.parametrize(
+    ("occurred_at", "expected"),
+    [
+        (" 2026-06-15t10:00z\n", "2026-06-15T10:00:00Z"),
+        ("2026-06-15 10:00:00+0100", "2026-06-15T10:00:00+01:00"),
+        ("2026-06-13T10:00:00-23:59:59", "2026-06-13T10:00:59-23:59"),
+    ],
+)
+async def test_other_spellings_of_a_time_give_the_same_instant(first_client, occurred_at, expected):
+    assert (await create_report(first_client, occurredAt=occurred_at))["occurredAt"] == expected
+
+
 async def test_time_up_to_5_minutes_ahead_is_clamped_to_now(first_client):
     report = await create_report(first_client, occurredAt="2026-06-15T14:05:00+02:00")
 
