@@ -19,7 +19,7 @@ THUMBNAIL_EDGE_PX = 480
 JPEG_QUALITY = 88
 UPRIGHT_ORIENTATION = 1
 
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
+CONVERSION_ERRORS = (OSError, ValueError, SyntaxError, Image.DecompressionBombError)
 
 # Decoding 50 megapixels takes several hundred MB, so each worker decodes one image at a time.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="images")
@@ -34,16 +34,16 @@ class ProcessedImage(NamedTuple):
 
 
 async def process_image(file: IO[bytes]) -> ProcessedImage:
-    return await asyncio.get_running_loop().run_in_executor(_executor, _convert_image, file)
+    try:
+        return await asyncio.get_running_loop().run_in_executor(_executor, _convert_image, file)
+    except CONVERSION_ERRORS:
+        raise ApiError(ErrorCode.INVALID_IMAGE, field="file") from None
 
 
 def _convert_image(file: IO[bytes]) -> ProcessedImage:
-    try:
-        image = _decode_pixels(file)
-        jpeg = _encode_jpeg(image)
-    except DECODING_ERRORS:
-        raise ApiError(ErrorCode.INVALID_IMAGE, field="file") from None
+    image = _decode_pixels(file)
     width, height = image.size
+    jpeg = _encode_jpeg(image)
     image.thumbnail((THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX))
     return ProcessedImage(jpeg, _encode_jpeg(image), width, height, sha256(jpeg).hexdigest())
 

@@ -131,7 +131,7 @@ async def test_report_lists_its_photos_in_upload_order(first_client, report):
         pytest.param(b"<svg xmlns='http://www.w3.org/2000/svg'/>", id="svg"),
         pytest.param(build_image(image_format="GIF"), id="gif"),
         pytest.param(build_image(size=(640, 480))[:-2000], id="truncated"),
-        pytest.param(build_image(size=(10_000, 1)), id="empty when scaled"),
+        pytest.param(build_image(size=(2000, 1)), id="empty thumbnail"),
         pytest.param(build_png_with_declared_size(10_000, 10_000), id="100 megapixels"),
         pytest.param(build_png_with_declared_size(60_000, 60_000), id="3600 megapixels"),
     ],
