@@ -16,7 +16,7 @@ MAX_INLINE_MASKING_LENGTH = 500
 
 Span = tuple[int, int]
 
-DASH = r"[-\u2010-\u2015\u2212]"
+DASH = r"[-\u2010-\u2015\u2212\uff0d]"
 SPACE = r"[^\S\n]"
 
 # Only after ASCII: emoji sequences and joining scripts need their zero-width characters.
@@ -33,14 +33,14 @@ EMAIL_PATTERN = re.compile(
 FULL_DATE = r"(?:\d\d?[./-]\d\d?[./-]20\d\d|20\d\d[./-]\d\d?[./-]\d\d?)(?!\d)"
 CLOCK_TIME = r"\d\d?(?::\d\d){1,2}(?!\d)"
 MEASUREMENT = rf"\d{{1,3}}(?:{DASH}\d{{1,3}})?{SPACE}?(?i:km/?h|kph|mph|km|cm|m)\b"
-# What follows the month's name in "6 Jan 2027" and "Jan 6 2027".
-DAY_AND_YEAR = r"(?:\d\d? )?20\d\d"
+# The numbers before the time in "Jan 6 2027 5.42" and "A 100 17.42".
+TIME_PREFIX = r"(?:(?:\d\d? )?20\d\d|\b[A-Z] [1-9]\d\d) "
 # "6.1.27" and "17.42" also occur inside phone numbers, so they count only at a number's start.
 SHORT_DATE = r"\d\d?[./]\d\d?[./]\d\d(?![./]?\d)"
-DOTTED_TIME = rf"(?:{DAY_AND_YEAR} )?\d\d?\.\d\d(?![./]?\d)"
+DOTTED_TIME = rf"(?:{TIME_PREFIX})?\d\d?\.\d\d(?![./]?\d)"
 ROAD_NUMBER = r"\b[A-Z](?:[1-9]\d{0,3}| [1-9]\d?)\b"
 UNAMBIGUOUS_NUMBER = f"{FULL_DATE}|{CLOCK_TIME}|{MEASUREMENT}"
-DIGIT_GROUP_SEPARATOR = rf"(?:\.|\)?{SPACE}{{0,2}}(?:{DASH}|/)?{SPACE}?\(?)"
+DIGIT_GROUP_SEPARATOR = rf"(?:[.\u00b7]|\)?{SPACE}{{0,2}}(?:{DASH}|/)?{SPACE}?\(?)"
 # Phone formats differ by country and the author's country is unknown. Every long sequence of digit
 # groups is therefore treated as a phone number, unless an earlier alternative explains it.
 NUMBER_PATTERN = re.compile(
