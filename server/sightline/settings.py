@@ -1,9 +1,11 @@
 """Configuration, read from environment variables."""
 
+import sys
 from typing import Annotated
 
 from pydantic import AnyUrl, Field, PositiveInt, UrlConstraints, ValidationError
 from pydantic_settings import BaseSettings
+from uvicorn.config import STARTUP_FAILURE
 
 Secret = Annotated[str, Field(min_length=32, repr=False)]
 
@@ -14,7 +16,7 @@ class Settings(BaseSettings):
         AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
     ] = Field(repr=False)
     mail_from: str = Field(pattern=r"^.+@.+$")
-    media_url: str = Field(pattern=r"^(file|s3)://")
+    media_url: str = Field(pattern=r"^(file:///|s3://)")
     public_url: str = Field(pattern=r"^https?://")
     jwt_secret: Secret
     plate_pepper: Secret
@@ -27,9 +29,9 @@ def load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        lines = [
-            f"Environment variable {str(detail['loc'][0]).upper()}: {detail['msg']}"
-            for detail in error.errors()
-        ]
         # The ValidationError itself contains the values of the secrets.
-        raise SystemExit("\n".join(lines)) from None
+        for detail in error.errors():
+            name = str(detail["loc"][0]).upper()
+            print(f"Environment variable {name}: {detail['msg']}", file=sys.stderr)
+        # After any other exit code, `uvicorn --workers` restarts the worker indefinitely.
+        raise SystemExit(STARTUP_FAILURE) from None

@@ -1,3 +1,6 @@
+import subprocess
+import sys
+
 import pytest
 
 from sightline.settings import load_settings
@@ -25,18 +28,37 @@ def test_ip_limit_defaults_to_60_codes_an_hour():
 
 
 @pytest.mark.parametrize("name", ENVIRONMENT)
-def test_missing_variable_is_named(monkeypatch, name):
+def test_missing_variable_is_named(monkeypatch, capsys, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(SystemExit, match=f"^Environment variable {name}: Field required$"):
+    with pytest.raises(SystemExit):
         load_settings()
+
+    assert capsys.readouterr().err == f"Environment variable {name}: Field required\n"
 
 
 @pytest.mark.parametrize("name", ENVIRONMENT)
-def test_invalid_variable_is_named_without_its_value(monkeypatch, name):
-    monkeypatch.setenv(name, "v" * 31)
+def test_invalid_variable_is_named_without_its_value(monkeypatch, capsys, name):
+    monkeypatch.setenv(name, "file://relative-path")
 
-    with pytest.raises(SystemExit, match=name) as exit_info:
+    with pytest.raises(SystemExit):
         load_settings()
 
-    assert "vvv" not in str(exit_info.value)
+    message = capsys.readouterr().err
+    assert name in message
+    assert "relative-path" not in message
+
+
+def test_secret_of_31_characters_is_refused(monkeypatch):
+    monkeypatch.setenv("JWT_SECRET", "j" * 31)
+
+    with pytest.raises(SystemExit):
+        load_settings()
+
+
+def test_server_with_several_workers_stops_when_a_variable_is_missing():
+    command = [sys.executable, "-m", "uvicorn", "sightline.main:app", "--port=0", "--workers=2"]
+
+    result = subprocess.run(command, env={}, capture_output=True, text=True, timeout=90)
+
+    assert "Environment variable DATABASE_URL" in result.stderr
