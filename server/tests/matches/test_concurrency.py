@@ -1,13 +1,17 @@
-"""Each test runs several pairs of simultaneous requests, because one pair can miss the race."""
-
 import asyncio
 
 import pytest
+from sqlalchemy import text
 
 from sightline.geo import Position
 from sightline.matches.locks import LATITUDE_BAND_DEGREES
 from tests.support.api import create_report, list_items, post_report, update_report
 
+COUNT_WAITING_CONNECTIONS = """
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+"""
+# A single pair of simultaneous requests can miss the race.
 PAIR_COUNT = 12
 # On the boundaries of latitude bands, tens of kilometres apart.
 POSITIONS = [Position((15_000 + 100 * i) * LATITUDE_BAND_DEGREES, 13) for i in range(PAIR_COUNT)]
@@ -20,11 +24,6 @@ async def run_pairs(first_requests, second_requests):
 
 async def list_match_counts(client):
     return [report["matchCount"] for report in await list_items(client, "/reports/mine")]
-
-
-@pytest.fixture
-async def reports(first_client):
-    return [await create_report(first_client, position=position) for position in POSITIONS]
 
 
 async def test_simultaneous_reports_of_one_plate_match(first_client, second_client):
@@ -45,9 +44,9 @@ async def test_simultaneous_reports_in_adjacent_latitude_bands_match(first_clien
     assert await list_match_counts(first_client) == [1] * PAIR_COUNT
 
 
-async def test_edit_during_a_matching_report_leaves_no_stale_match(
-    first_client, second_client, reports
-):
+async def test_edit_during_a_matching_report_leaves_no_stale_match(first_client, second_client):
+    reports = [await create_report(first_client, position=position) for position in POSITIONS]
+
     await run_pairs(
         (update_report(first_client, report, lat=-30) for report in reports),
         (create_report(second_client, position=position) for position in POSITIONS),
@@ -56,24 +55,19 @@ async def test_edit_during_a_matching_report_leaves_no_stale_match(
     assert await list_match_counts(second_client) == [0] * PAIR_COUNT
 
 
-async def test_deletion_during_a_matching_report_fails_neither_request(
-    first_client, second_client, reports
+@pytest.mark.parametrize("path", ["/reports/{id}", "/users/me"])
+async def test_deletion_of_a_report_that_is_being_matched_fails_neither_request(
+    first_client, second_client, resources, execute_sql, path
 ):
-    responses = await run_pairs(
-        (first_client.delete(f"/reports/{report['id']}") for report in reports),
-        (post_report(second_client, position=position) for position in POSITIONS),
-    )
+    report = await create_report(first_client)
+    tasks = []
 
-    assert [response.status_code for response in responses] == [204, 201] * PAIR_COUNT
+    # The table lock stops the new report between finding its match and storing it.
+    async with resources.database.begin() as session:
+        await session.execute(text("LOCK TABLE matches IN SHARE MODE"))
+        for request in (post_report(second_client), first_client.delete(path.format(**report))):
+            tasks.append(asyncio.create_task(request))
+            while (await execute_sql(COUNT_WAITING_CONNECTIONS)).scalar_one() < len(tasks):
+                assert not tasks[-1].done()
 
-
-@pytest.mark.usefixtures("reports")
-async def test_account_deletion_during_matching_reports_fails_no_request(
-    first_client, second_client
-):
-    responses = await asyncio.gather(
-        first_client.delete("/users/me"),
-        *(post_report(second_client, position=position) for position in POSITIONS),
-    )
-
-    assert [response.status_code for response in responses] == [204] + [201] * PAIR_COUNT
+    assert [response.status_code for response in await asyncio.gather(*tasks)] == [201, 204]
