@@ -9,6 +9,7 @@ from pydantic import AnyUrl
 from sightline.mail import SmtpMailer
 from tests.support.api import get_error
 from tests.support.fakes import extract_code
+from tests.support.tls import create_server_context
 
 BODY = {"email": "rider@example.org"}
 
@@ -19,12 +20,18 @@ class LocalSmtpServer:
         self.credentials = None
         self.reply = "250 OK"
 
-    async def start(self):
+    async def start(self, *, tls_context=None, starttls_context=None):
         self.listener = await asyncio.get_running_loop().create_server(
             lambda: SMTP(
-                self, hostname="localhost", authenticator=self.authenticate, auth_require_tls=False
+                self,
+                hostname="localhost",
+                authenticator=self.authenticate,
+                auth_require_tls=False,
+                tls_context=starttls_context,
+                require_starttls=starttls_context is not None,
             ),
             "127.0.0.1",
+            ssl=tls_context,
         )
         self.address = f"127.0.0.1:{self.listener.sockets[0].getsockname()[1]}"
 
@@ -57,6 +64,18 @@ async def smtp_server(use_smtp_url):
     server.listener.close()
 
 
+@pytest.fixture(
+    params=[("smtps", "tls_context"), ("smtp", "starttls_context")], ids=["TLS", "STARTTLS"]
+)
+async def tls_smtp_server(request, use_smtp_url, tmp_path):
+    scheme, context_parameter = request.param
+    server = LocalSmtpServer()
+    await server.start(**{context_parameter: create_server_context(tmp_path / "server.pem")})
+    use_smtp_url(f"{scheme}://{server.address}")
+    yield server
+    server.listener.close()
+
+
 async def test_code_delivered_by_smtp_signs_in(anonymous_client, smtp_server):
     await anonymous_client.post("/auth/code", json=BODY)
 
@@ -80,6 +99,20 @@ async def test_url_credentials_are_percent_decoded(anonymous_client, smtp_server
     await anonymous_client.post("/auth/code", json=BODY)
 
     assert smtp_server.credentials == (b"mailer@example.org", b"p/ss")
+
+
+async def test_code_is_delivered_over_tls(anonymous_client, tls_smtp_server, monkeypatch, tmp_path):
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "server.pem"))
+
+    await anonymous_client.post("/auth/code", json=BODY)
+
+    assert len(tls_smtp_server.envelopes) == 1
+
+
+async def test_untrusted_certificate_receives_no_code(anonymous_client, tls_smtp_server):
+    response = await anonymous_client.post("/auth/code", json=BODY)
+
+    assert (response.status_code, tls_smtp_server.envelopes) == (503, [])
 
 
 async def test_smtps_never_sends_without_tls(anonymous_client, smtp_server, use_smtp_url):
