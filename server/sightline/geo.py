@@ -6,7 +6,7 @@ from typing import NamedTuple
 EARTH_RADIUS_M = 6_371_008.8
 CELL_SIZE_M = 200
 CELL_ROW_COUNT = round(math.pi * EARTH_RADIUS_M / CELL_SIZE_M)
-CELL_CENTRE_DECIMALS = 6
+CELL_CENTER_DECIMALS = 6
 GEOHASH_ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz"
 
 
@@ -33,27 +33,27 @@ def calculate_distance_m(first: Position, second: Position) -> float:
     return 2 * EARTH_RADIUS_M * math.asin(math.sqrt(min(haversine, 1)))
 
 
-def calculate_bounding_box(centre: Position, radius_m: float) -> BoundingBox:
-    """Return a box that contains every position within `radius_m` of `centre`.
+def calculate_bounding_box(center: Position, radius_m: float) -> BoundingBox:
+    """Return a box that contains every position within `radius_m` of `center`.
 
     A box that would cross a pole or the antimeridian spans all longitudes.
     """
     # The extra metre keeps a position at exactly `radius_m` inside despite rounding errors.
     radius_rad = (radius_m + 1) / EARTH_RADIUS_M
-    min_lat = centre.lat - math.degrees(radius_rad)
-    max_lat = centre.lat + math.degrees(radius_rad)
+    min_lat = center.lat - math.degrees(radius_rad)
+    max_lat = center.lat + math.degrees(radius_rad)
     if min_lat <= -90 or max_lat >= 90:
         return BoundingBox(min_lat, max_lat, -180, 180)
 
-    sine = math.sin(radius_rad) / math.cos(math.radians(centre.lat))
+    sine = math.sin(radius_rad) / math.cos(math.radians(center.lat))
     half_width = math.degrees(math.asin(min(sine, 1)))
-    if abs(centre.lng) + half_width >= 180:
+    if abs(center.lng) + half_width >= 180:
         return BoundingBox(min_lat, max_lat, -180, 180)
-    return BoundingBox(min_lat, max_lat, centre.lng - half_width, centre.lng + half_width)
+    return BoundingBox(min_lat, max_lat, center.lng - half_width, center.lng + half_width)
 
 
-def get_cell_centre(position: Position) -> Position:
-    """Return the centre of the fixed grid cell, about 200 m each way, that contains `position`.
+def get_cell_center(position: Position) -> Position:
+    """Return the center of the fixed grid cell, about 200 m each way, that contains `position`.
 
     Rows nearer the poles have fewer columns, which keeps the cell width constant.
     """
@@ -64,7 +64,7 @@ def get_cell_centre(position: Position) -> Position:
     column_index = _get_interval_index(position.lng, limit=180, interval_count=column_count)
     lng = (column_index + 0.5) * 360 / column_count - 180
 
-    return Position(round(lat, CELL_CENTRE_DECIMALS), round(lng, CELL_CENTRE_DECIMALS))
+    return Position(round(lat, CELL_CENTER_DECIMALS), round(lng, CELL_CENTER_DECIMALS))
 
 
 def encode_geohash7(position: Position) -> str:

@@ -35,7 +35,7 @@ ACQUIRE_ADVISORY_LOCKS = select(
 
 
 async def lock_user(session: AsyncSession, *, user_id: UUID) -> None:
-    """Serialise this transaction with the user's other writes."""
+    """Serialize this transaction with the user's other writes."""
     if await session.scalar(LOCK_USERS, {"user_ids": [user_id]}) is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED)
 

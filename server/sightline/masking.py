@@ -63,13 +63,13 @@ WORD_PATTERN = re.compile(r"[0-9]+|[A-Za-zÀ-ÖØ-öø-\u052f\u1e00-\u1fff]+|\S"
 
 def mask_contact_details(text: str) -> str:
     """Replace e-mail addresses and phone numbers with `MASK`."""
-    text = _normalise_text(text)
+    text = _normalize_text(text)
     return _mask_spans(text, list(_find_contact_details(text)))
 
 
 def mask_description(text: str, *, plate_hash: bytes | None, pepper: str) -> str:
     """Replace contact details, plate-shaped text and the plate behind `plate_hash` with `MASK`."""
-    text = _normalise_text(text)
+    text = _normalize_text(text)
     spans = list(_find_contact_details(text))
     spans += (match.span() for match in PLATE_SHAPE_PATTERN.finditer(text))
     if plate_hash is not None:
@@ -82,7 +82,7 @@ async def mask_description_async(text: str, *, plate_hash: bytes | None, pepper:
     return mask() if len(text) <= MAX_INLINE_MASKING_LENGTH else await to_thread.run_sync(mask)
 
 
-def _normalise_text(text: str) -> str:
+def _normalize_text(text: str) -> str:
     """Return text that looks the same, without code points that would interrupt a pattern."""
     return unicodedata.normalize("NFC", ZERO_WIDTH_PATTERN.sub("", text))
 

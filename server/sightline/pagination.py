@@ -56,7 +56,7 @@ def decode_cursor(text: str | None) -> Cursor:
         raise ApiError(ErrorCode.INVALID_INPUT, field="cursor") from None
 
 
-def paginate(
+def paginate_statement(
     statement: AnySelect,
     time_column: SQLColumnExpression[datetime],
     id_column: SQLColumnExpression[UUID],
@@ -79,7 +79,7 @@ async def fetch_page(
     page: PageRequest,
     parameters: Mapping[str, object],
 ) -> tuple[Sequence[AnyRow], str | None]:
-    """Run a statement built by `paginate`; return its rows and the next page's cursor."""
+    """Run a statement built by `paginate_statement`; return its rows and the next page's cursor."""
     result = await session.execute(
         statement,
         {

@@ -1,11 +1,11 @@
-"""Licence plate normalisation and hashing. The app normalises by the same test vectors."""
+"""Licence plate normalization and hashing. The app normalizes by the same test vectors."""
 
 import hmac
 import re
 import unicodedata
 
 MAX_PLATE_LENGTH = 10
-NORMALISED_PLATE_PATTERN = re.compile(rf"[A-Z0-9]{{2,{MAX_PLATE_LENGTH}}}")
+NORMALIZED_PLATE_PATTERN = re.compile(rf"[A-Z0-9]{{2,{MAX_PLATE_LENGTH}}}")
 
 UMLAUT_TRANSLATION = str.maketrans({"Ä": "AE", "Ö": "OE", "Ü": "UE"})
 HOMOGLYPH_TRANSLATION = {
@@ -30,15 +30,15 @@ def fold_plate_characters(text: str) -> str:
     return "".join(character for character in decomposed if not _is_ignored(character))
 
 
-def normalise_plate(text: str) -> str | None:
+def normalize_plate(text: str) -> str | None:
     """Return the canonical spelling, or None unless it is 2 to 10 characters of A-Z and 0-9."""
     folded = fold_plate_characters(text)
-    return folded if NORMALISED_PLATE_PATTERN.fullmatch(folded) else None
+    return folded if NORMALIZED_PLATE_PATTERN.fullmatch(folded) else None
 
 
-def hash_plate(normalised_plate: str, *, pepper: str) -> bytes:
+def hash_plate(normalized_plate: str, *, pepper: str) -> bytes:
     """Return the plate's HMAC-SHA-256. The letter O hashes as the digit 0, which looks alike."""
-    return hmac.digest(pepper.encode(), normalised_plate.replace("O", "0").encode(), "sha256")
+    return hmac.digest(pepper.encode(), normalized_plate.replace("O", "0").encode(), "sha256")
 
 
 def _is_ignored(character: str) -> bool:

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from sightline.cleanup import TRY_CLEANUP_LOCK, run_cleanup
-from tests.support.people import apply_contact_action, reload_contact_request
+from tests.support.interactions import apply_contact_action, reload_contact_request
 from tests.support.scenario import create_scenario
 
 

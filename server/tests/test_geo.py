@@ -10,7 +10,7 @@ from sightline.geo import (
     calculate_bounding_box,
     calculate_distance_m,
     encode_geohash7,
-    get_cell_centre,
+    get_cell_center,
 )
 from tests.support.strategies import bearings, move_position, positions
 
@@ -47,10 +47,10 @@ def test_geohash_of_known_positions(position, expected):
 
 
 @given(positions, bearings, st.sampled_from([300, 5_000, 12_000]))
-def test_bounding_box_contains_the_whole_circle(centre, bearing, radius_m):
-    edge = move_position(centre, bearing=bearing, distance_m=radius_m)
+def test_bounding_box_contains_the_whole_circle(center, bearing, radius_m):
+    edge = move_position(center, bearing=bearing, distance_m=radius_m)
 
-    box = calculate_bounding_box(centre, radius_m)
+    box = calculate_bounding_box(center, radius_m)
 
     assert box.min_lat <= edge.lat <= box.max_lat
     assert box.min_lng <= edge.lng <= box.max_lng
@@ -65,24 +65,24 @@ def test_bounding_box_is_no_wider_than_the_circle():
 
 
 @given(positions, st.floats(0.001, 1), st.floats(0.001, 1))
-def test_all_points_of_a_cell_give_one_centre(position, lat_fraction, lng_fraction):
-    centre = get_cell_centre(position)
+def test_all_points_of_a_cell_give_one_center(position, lat_fraction, lng_fraction):
+    center = get_cell_center(position)
 
     intermediate = Position(
-        position.lat + (centre.lat - position.lat) * lat_fraction,
-        position.lng + (centre.lng - position.lng) * lng_fraction,
+        position.lat + (center.lat - position.lat) * lat_fraction,
+        position.lng + (center.lng - position.lng) * lng_fraction,
     )
 
-    assert get_cell_centre(intermediate) == centre
+    assert get_cell_center(intermediate) == center
 
 
 @given(positions, bearings)
-def test_a_cell_extends_at_least_80_m_around_its_centre(position, bearing):
-    centre = get_cell_centre(position)
+def test_a_cell_extends_at_least_80_m_around_its_center(position, bearing):
+    center = get_cell_center(position)
 
-    assert get_cell_centre(move_position(centre, bearing=bearing, distance_m=80)) == centre
+    assert get_cell_center(move_position(center, bearing=bearing, distance_m=80)) == center
 
 
 @given(positions)
-def test_a_position_is_within_180_m_of_its_cell_centre(position):
-    assert calculate_distance_m(position, get_cell_centre(position)) < 180
+def test_a_position_is_within_180_m_of_its_cell_center(position):
+    assert calculate_distance_m(position, get_cell_center(position)) < 180

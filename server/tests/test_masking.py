@@ -5,13 +5,13 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from sightline.masking import mask_contact_details, mask_description
-from sightline.plates import fold_plate_characters, hash_plate, normalise_plate
+from sightline.plates import fold_plate_characters, hash_plate, normalize_plate
 
 PEPPER = "pepper"
 
 
 def mask_with_plate(text, plate):
-    plate_hash = hash_plate(normalise_plate(plate), pepper=PEPPER)
+    plate_hash = hash_plate(normalize_plate(plate), pepper=PEPPER)
     return mask_description(text, plate_hash=plate_hash, pepper=PEPPER)
 
 

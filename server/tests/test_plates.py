@@ -5,24 +5,24 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from sightline.plates import hash_plate, normalise_plate
+from sightline.plates import hash_plate, normalize_plate
 
 VECTORS = json.loads((Path(__file__).parents[2] / "test-vectors/plates.json").read_bytes())
 PLATE_CHARACTERS = sorted(set("".join(vector["input"] for vector in VECTORS["normalised"])))
 
 
 def hash_spelling(spelling):
-    return hash_plate(normalise_plate(spelling), pepper="pepper")
+    return hash_plate(normalize_plate(spelling), pepper="pepper")
 
 
 @pytest.mark.parametrize("vector", VECTORS["normalised"], ids=lambda vector: vector["input"])
-def test_plate_is_normalised(vector):
-    assert normalise_plate(vector["input"]) == vector["expected"]
+def test_plate_is_normalized(vector):
+    assert normalize_plate(vector["input"]) == vector["expected"]
 
 
 @pytest.mark.parametrize("text", VECTORS["invalid"])
 def test_invalid_plate_is_refused(text):
-    assert normalise_plate(text) is None
+    assert normalize_plate(text) is None
 
 
 @pytest.mark.parametrize(("first", "second"), VECTORS["same_hash"])
@@ -39,6 +39,6 @@ def test_hash_depends_on_the_pepper():
     assert hash_plate("BAB123", pepper="first") != hash_plate("BAB123", pepper="second")
 
 
-@given(st.text(PLATE_CHARACTERS, min_size=2, max_size=12).map(normalise_plate).filter(bool))
-def test_normalisation_is_idempotent(normalised_plate):
-    assert normalise_plate(normalised_plate) == normalised_plate
+@given(st.text(PLATE_CHARACTERS, min_size=2, max_size=12).map(normalize_plate).filter(bool))
+def test_normalization_is_idempotent(normalized_plate):
+    assert normalize_plate(normalized_plate) == normalized_plate

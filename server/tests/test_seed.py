@@ -1,7 +1,7 @@
 from sightline.clock import get_system_time
 from sightline_dev.seed import TEST_LOGINS, seed_database
 from tests.support.api import list_items, list_notifications
-from tests.support.people import list_appeals
+from tests.support.interactions import list_appeals
 
 
 async def test_seed_shows_the_rider_every_status(settings, sign_in, clock):

@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import event
 
 from tests.support.api import ORIGIN, build_report_body, create_report
+from tests.support.interactions import create_appeal, create_offer, request_contact
 from tests.support.media import upload_photo, upload_voice
-from tests.support.people import create_appeal, create_offer, request_contact
 
 
 @pytest.fixture

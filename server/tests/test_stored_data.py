@@ -5,7 +5,7 @@ import re
 import pytest
 
 from tests.support.api import get_json
-from tests.support.people import RECIPIENT_DETAIL, apply_contact_action, block_author
+from tests.support.interactions import RECIPIENT_DETAIL, apply_contact_action, block_author
 from tests.support.scenario import PLATE, create_scenario
 
 

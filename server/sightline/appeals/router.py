@@ -23,9 +23,9 @@ async def list_appeals(
     now: CurrentTime,
     km: Annotated[float, Query(gt=0, le=12)] = 5,
 ) -> AppealPage:
-    """List the open appeals whose cell centre is within `km`, newest incident first."""
+    """List the open appeals whose cell center is within `km`, newest incident first."""
     return await service.list_appeals(
-        session, user_id=user_id, centre=Position(lat, lng), radius_m=km * 1000, page=page, now=now
+        session, user_id=user_id, center=Position(lat, lng), radius_m=km * 1000, page=page, now=now
     )
 
 

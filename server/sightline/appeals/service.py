@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sightline.appeals.schemas import Appeal, AppealPage
 from sightline.geo import EARTH_RADIUS_M, Position, calculate_bounding_box
 from sightline.models import OfferRecord, ReportRecord, TargetType
-from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.pagination import PageRequest, fetch_page, paginate_statement
 from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import IS_APPEAL_OPEN, VIEWER_ID, is_blocked_by_viewer
 
@@ -30,15 +30,15 @@ SELECT_APPEALS = select(
 
 SELECT_APPEAL = SELECT_APPEALS.where(ReportRecord.id == bindparam("appeal_id"))
 
-CENTRE_LAT = bindparam("centre_lat", type_=Double[float]())
-# The spherical law of cosines, for the angle between the search centre and the cell centre.
-DISTANCE_COSINE = func.sind(ReportRecord.cell_lat) * func.sind(CENTRE_LAT) + (
+CENTER_LAT = bindparam("center_lat", type_=Double[float]())
+# The spherical law of cosines, for the angle between the search center and the cell center.
+DISTANCE_COSINE = func.sind(ReportRecord.cell_lat) * func.sind(CENTER_LAT) + (
     func.cosd(ReportRecord.cell_lat)
-    * func.cosd(CENTRE_LAT)
-    * func.cosd(ReportRecord.cell_lng - bindparam("centre_lng"))
+    * func.cosd(CENTER_LAT)
+    * func.cosd(ReportRecord.cell_lng - bindparam("center_lng"))
 )
 
-SELECT_NEARBY_APPEALS = paginate(
+SELECT_NEARBY_APPEALS = paginate_statement(
     SELECT_APPEALS.where(
         ReportRecord.cell_lat.between(bindparam("min_lat"), bindparam("max_lat")),
         ReportRecord.cell_lng.between(bindparam("min_lng"), bindparam("max_lng")),
@@ -53,7 +53,7 @@ async def list_appeals(
     session: AsyncSession,
     *,
     user_id: UUID,
-    centre: Position,
+    center: Position,
     radius_m: float,
     page: PageRequest,
     now: datetime,
@@ -61,10 +61,10 @@ async def list_appeals(
     parameters = {
         "viewer_id": user_id,
         "now": now,
-        "centre_lat": centre.lat,
-        "centre_lng": centre.lng,
+        "center_lat": center.lat,
+        "center_lng": center.lng,
         "radius_cosine": math.cos(radius_m / EARTH_RADIUS_M),
-        **calculate_bounding_box(centre, radius_m)._asdict(),
+        **calculate_bounding_box(center, radius_m)._asdict(),
     }
     rows, next_cursor = await fetch_page(session, SELECT_NEARBY_APPEALS, page, parameters)
     appeals = [Appeal.model_validate(values) for values in convert_to_dicts(rows)]

@@ -7,14 +7,14 @@ from email_validator import EmailNotValidError, validate_email
 
 from sightline.errors import ApiError, ErrorCode
 from sightline.masking import DASH, MIN_PHONE_DIGIT_COUNT
-from sightline.pasted_text import normalise_pasted_text
+from sightline.pasted_text import normalize_pasted_text
 
 MAX_PHONE_DIGIT_COUNT = 15
 PHONE_CHARACTERS_PATTERN = re.compile(rf"\(?\+?(?:[0-9 ()./]|{DASH})+")
 
 
 def parse_contact_detail(text: str) -> str:
-    detail = normalise_pasted_text(text)
+    detail = normalize_pasted_text(text)
     if not (_is_email_address(detail) or _is_phone_number(detail)):
         raise ApiError(ErrorCode.INVALID_CONTACT_DETAIL, field="detail")
     return detail

@@ -13,7 +13,7 @@ from sightline.contacts.schemas import (
     ContactRequestPage,
 )
 from sightline.models import ContactRequestRecord, ContactRequestStatus, ReportRecord
-from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.pagination import PageRequest, fetch_page, paginate_statement
 from sightline.rows import AnyRow, fetch_row
 from sightline.visibility import (
     IS_CONTACT_REQUEST_UNANSWERED,
@@ -37,7 +37,7 @@ SELECT_REQUESTS = (
     .where(IS_CONTACT_REQUEST_VISIBLE)
 )
 SELECT_REQUEST = SELECT_REQUESTS.where(ContactRequestRecord.id == bindparam("request_id"))
-SELECT_REQUEST_PAGE = paginate(
+SELECT_REQUEST_PAGE = paginate_statement(
     SELECT_REQUESTS, ContactRequestRecord.created_at, ContactRequestRecord.id
 )
 COUNT_UNANSWERED = select(func.count()).where(

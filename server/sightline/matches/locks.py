@@ -1,4 +1,4 @@
-"""Serialises transactions whose reports could match, so that neither misses the other."""
+"""Serializes transactions whose reports could match, so that neither misses the other."""
 
 import math
 from collections.abc import Iterable

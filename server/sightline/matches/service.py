@@ -10,7 +10,7 @@ from sightline.matches.rules import PROXIMITY_RADIUS_M
 from sightline.matches.schemas import DistanceBand, Match, MatchPage
 from sightline.models import ContactRequestRecord, ReportRecord
 from sightline.ownership import require_own_report
-from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.pagination import PageRequest, fetch_page, paginate_statement
 from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import (
     IS_MATCH_VISIBLE,
@@ -45,7 +45,7 @@ SELECT_MATCHES = select(
 ).where(IS_MATCH_VISIBLE)
 
 SELECT_MATCH = SELECT_MATCHES.where(MATCH_SIDES.c.id == bindparam("match_id"))
-SELECT_MATCH_PAGE = paginate(
+SELECT_MATCH_PAGE = paginate_statement(
     SELECT_MATCHES.where(ReportRecord.id == bindparam("report_id")),
     MATCH_SIDES.c.created_at,
     MATCH_SIDES.c.id,

@@ -28,6 +28,6 @@ class Record(DeclarativeBase):
     }
 
 
-def cascade_from(table_name: str) -> ForeignKey:
+def build_foreign_key(table_name: str) -> ForeignKey:
     """Return a foreign key to `table_name.id` whose row is deleted with the referenced row."""
     return ForeignKey(f"{table_name}.id", ondelete="CASCADE")

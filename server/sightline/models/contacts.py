@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sightline.encryption import EncryptedText
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class ContactRequestStatus(StrEnum):
@@ -21,13 +21,13 @@ class ContactRequestRecord(Record):
     __table_args__ = (CheckConstraint("num_nonnulls(match_id, offer_id) = 1", name="one_parent"),)
 
     id: Mapped[RandomId]
-    match_id: Mapped[UUID | None] = mapped_column(cascade_from("matches"), index=True)
-    offer_id: Mapped[UUID | None] = mapped_column(cascade_from("witness_offers"), index=True)
-    from_user_id: Mapped[UUID] = mapped_column(cascade_from("users"), index=True)
-    to_user_id: Mapped[UUID] = mapped_column(cascade_from("users"), index=True)
+    match_id: Mapped[UUID | None] = mapped_column(build_foreign_key("matches"), index=True)
+    offer_id: Mapped[UUID | None] = mapped_column(build_foreign_key("witness_offers"), index=True)
+    from_user_id: Mapped[UUID] = mapped_column(build_foreign_key("users"), index=True)
+    to_user_id: Mapped[UUID] = mapped_column(build_foreign_key("users"), index=True)
     # NULL on the side of a witness, who has no report.
-    from_report_id: Mapped[UUID | None] = mapped_column(cascade_from("reports"), index=True)
-    to_report_id: Mapped[UUID | None] = mapped_column(cascade_from("reports"), index=True)
+    from_report_id: Mapped[UUID | None] = mapped_column(build_foreign_key("reports"), index=True)
+    to_report_id: Mapped[UUID | None] = mapped_column(build_foreign_key("reports"), index=True)
     from_detail: Mapped[str | None] = mapped_column(EncryptedText)
     to_detail: Mapped[str | None] = mapped_column(EncryptedText)
     status: Mapped[ContactRequestStatus]

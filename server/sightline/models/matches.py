@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class MatchReason(StrEnum):
@@ -21,8 +21,8 @@ class MatchRecord(Record):
     )
 
     id: Mapped[RandomId]
-    report_a_id: Mapped[UUID] = mapped_column(cascade_from("reports"))
-    report_b_id: Mapped[UUID] = mapped_column(cascade_from("reports"), index=True)
+    report_a_id: Mapped[UUID] = mapped_column(build_foreign_key("reports"))
+    report_b_id: Mapped[UUID] = mapped_column(build_foreign_key("reports"), index=True)
     reason: Mapped[MatchReason]
     distance_m: Mapped[float]
     delta_min: Mapped[int]

@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger, CheckConstraint, Identity, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sightline.encryption import EncryptedText
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class PhotoRecord(Record):
@@ -17,10 +17,10 @@ class PhotoRecord(Record):
 
     id: Mapped[RandomId]
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
-    owner_id: Mapped[UUID] = mapped_column(cascade_from("users"))
+    owner_id: Mapped[UUID] = mapped_column(build_foreign_key("users"))
     idempotency_key: Mapped[str | None]
-    report_id: Mapped[UUID | None] = mapped_column(cascade_from("reports"), index=True)
-    offer_id: Mapped[UUID | None] = mapped_column(cascade_from("witness_offers"), index=True)
+    report_id: Mapped[UUID | None] = mapped_column(build_foreign_key("reports"), index=True)
+    offer_id: Mapped[UUID | None] = mapped_column(build_foreign_key("witness_offers"), index=True)
     storage_id: Mapped[UUID]
     thumbnail_storage_id: Mapped[UUID]
     width: Mapped[int]
@@ -35,9 +35,9 @@ class VoiceAttachmentRecord(Record):
 
     id: Mapped[RandomId]
     sequence: Mapped[int] = mapped_column(BigInteger, Identity())
-    owner_id: Mapped[UUID] = mapped_column(cascade_from("users"))
+    owner_id: Mapped[UUID] = mapped_column(build_foreign_key("users"))
     idempotency_key: Mapped[str | None]
-    report_id: Mapped[UUID] = mapped_column(cascade_from("reports"), index=True)
+    report_id: Mapped[UUID] = mapped_column(build_foreign_key("reports"), index=True)
     storage_id: Mapped[UUID]
     enc_key_ref: Mapped[str]
     duration_sec: Mapped[int]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class TargetType(StrEnum):
@@ -20,10 +20,10 @@ class BlockRecord(Record):
 
     __tablename__ = "blocks"
 
-    blocker_id: Mapped[UUID] = mapped_column(cascade_from("users"), primary_key=True)
+    blocker_id: Mapped[UUID] = mapped_column(build_foreign_key("users"), primary_key=True)
     target_type: Mapped[TargetType] = mapped_column(primary_key=True)
     target_id: Mapped[UUID] = mapped_column(primary_key=True)
-    blocked_user_id: Mapped[UUID] = mapped_column(cascade_from("users"), index=True)
+    blocked_user_id: Mapped[UUID] = mapped_column(build_foreign_key("users"), index=True)
     created_at: Mapped[datetime]
 
 
@@ -34,8 +34,8 @@ class FlagRecord(Record):
     __table_args__ = (UniqueConstraint("flagger_id", "target_type", "target_id"),)
 
     id: Mapped[RandomId]
-    flagger_id: Mapped[UUID] = mapped_column(cascade_from("users"))
-    author_id: Mapped[UUID] = mapped_column(cascade_from("users"), index=True)
+    flagger_id: Mapped[UUID] = mapped_column(build_foreign_key("users"))
+    author_id: Mapped[UUID] = mapped_column(build_foreign_key("users"), index=True)
     target_type: Mapped[TargetType]
     target_id: Mapped[UUID]
     report_id: Mapped[UUID | None]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class NotificationType(StrEnum):
@@ -28,14 +28,14 @@ class NotificationRecord(Record):
     )
 
     id: Mapped[RandomId]
-    user_id: Mapped[UUID] = mapped_column(cascade_from("users"))
+    user_id: Mapped[UUID] = mapped_column(build_foreign_key("users"))
     type: Mapped[NotificationType]
     # The recipient's own report; NULL when the recipient is the witness.
-    report_id: Mapped[UUID | None] = mapped_column(cascade_from("reports"), index=True)
-    match_id: Mapped[UUID | None] = mapped_column(cascade_from("matches"), index=True)
-    offer_id: Mapped[UUID | None] = mapped_column(cascade_from("witness_offers"), index=True)
+    report_id: Mapped[UUID | None] = mapped_column(build_foreign_key("reports"), index=True)
+    match_id: Mapped[UUID | None] = mapped_column(build_foreign_key("matches"), index=True)
+    offer_id: Mapped[UUID | None] = mapped_column(build_foreign_key("witness_offers"), index=True)
     contact_request_id: Mapped[UUID | None] = mapped_column(
-        cascade_from("contact_requests"), index=True
+        build_foreign_key("contact_requests"), index=True
     )
     read: Mapped[bool] = mapped_column(server_default="false")
     created_at: Mapped[datetime]

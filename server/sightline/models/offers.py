@@ -6,7 +6,7 @@ from sqlalchemy import UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sightline.encryption import EncryptedText
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class OfferStatus(StrEnum):
@@ -23,8 +23,8 @@ class OfferRecord(Record):
     )
 
     id: Mapped[RandomId]
-    report_id: Mapped[UUID] = mapped_column(cascade_from("reports"))
-    witness_id: Mapped[UUID] = mapped_column(cascade_from("users"))
+    report_id: Mapped[UUID] = mapped_column(build_foreign_key("reports"))
+    witness_id: Mapped[UUID] = mapped_column(build_foreign_key("users"))
     idempotency_key: Mapped[str | None]
     # NULL for an offer suppressed at creation, so that the reporter sees no gap in the numbers.
     witness_number: Mapped[int | None]

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, CheckConstraint, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sightline.models.base import Record, cascade_from
+from sightline.models.base import Record, build_foreign_key
 
 
 class RateLimitKind(StrEnum):
@@ -24,7 +24,7 @@ class RateLimitEventRecord(Record):
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     kind: Mapped[RateLimitKind]
-    user_id: Mapped[UUID | None] = mapped_column(cascade_from("users"), index=True)
+    user_id: Mapped[UUID | None] = mapped_column(build_foreign_key("users"), index=True)
     # Keyed hash of the e-mail or IP address, for actions before sign-in.
     subject_hash: Mapped[bytes | None] = mapped_column(index=True)
     created_at: Mapped[datetime]

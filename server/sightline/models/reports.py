@@ -6,7 +6,7 @@ from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sightline.encryption import EncryptedText
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class VehicleType(StrEnum):
@@ -51,7 +51,7 @@ class ReportRecord(Record):
 
     id: Mapped[RandomId]
     case_number: Mapped[str] = mapped_column(unique=True)
-    owner_id: Mapped[UUID] = mapped_column(cascade_from("users"))
+    owner_id: Mapped[UUID] = mapped_column(build_foreign_key("users"))
     idempotency_key: Mapped[str | None]
 
     occurred_at: Mapped[datetime]
@@ -87,6 +87,6 @@ class ReportRecord(Record):
 class VerificationLinkRecord(Record):
     __tablename__ = "verification_links"
 
-    report_id: Mapped[UUID] = mapped_column(cascade_from("reports"), primary_key=True)
+    report_id: Mapped[UUID] = mapped_column(build_foreign_key("reports"), primary_key=True)
     token: Mapped[str] = mapped_column(EncryptedText)
     token_hash: Mapped[bytes] = mapped_column(unique=True)

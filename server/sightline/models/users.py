@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from sightline.models.base import RandomId, Record, cascade_from
+from sightline.models.base import RandomId, Record, build_foreign_key
 
 
 class UserRecord(Record):
@@ -26,7 +26,7 @@ class UserSessionRecord(Record):
     __tablename__ = "user_sessions"
 
     id: Mapped[RandomId]
-    user_id: Mapped[UUID] = mapped_column(cascade_from("users"), index=True)
+    user_id: Mapped[UUID] = mapped_column(build_foreign_key("users"), index=True)
     expires_at: Mapped[datetime]
 
 

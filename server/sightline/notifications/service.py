@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.models import ContactRequestRecord, MatchRecord, NotificationRecord, ReportRecord
 from sightline.notifications.schemas import Notification, NotificationPage
-from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.pagination import PageRequest, fetch_page, paginate_statement
 from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import IS_CONTACT_REQUEST_UNANSWERED, VIEWER_ID
 
@@ -14,7 +14,7 @@ REF_ID = func.coalesce(
     NotificationRecord.match_id, NotificationRecord.offer_id, NotificationRecord.contact_request_id
 )
 
-SELECT_NOTIFICATION_PAGE = paginate(
+SELECT_NOTIFICATION_PAGE = paginate_statement(
     select(
         NotificationRecord.id,
         NotificationRecord.type,

@@ -17,7 +17,7 @@ from sightline.models import (
 )
 from sightline.offers.schemas import OwnOffer, OwnOfferPage, ReceivedOffer, ReceivedOfferPage
 from sightline.ownership import require_own_report
-from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.pagination import PageRequest, fetch_page, paginate_statement
 from sightline.rows import convert_to_dicts, fetch_row
 from sightline.visibility import (
     IS_APPEAL_OPEN,
@@ -51,7 +51,9 @@ SELECT_OWN_OFFERS = SELECT_OFFERS.add_columns(
     ),
 ).where(OfferRecord.witness_id == VIEWER_ID)
 SELECT_OWN_OFFER = SELECT_OWN_OFFERS.where(OfferRecord.id == bindparam("offer_id"))
-SELECT_OWN_OFFER_PAGE = paginate(SELECT_OWN_OFFERS, OfferRecord.created_at, OfferRecord.id)
+SELECT_OWN_OFFER_PAGE = paginate_statement(
+    SELECT_OWN_OFFERS, OfferRecord.created_at, OfferRecord.id
+)
 
 SELECT_RECEIVED_OFFERS = SELECT_OFFERS.add_columns(
     OfferRecord.report_id,
@@ -59,7 +61,7 @@ SELECT_RECEIVED_OFFERS = SELECT_OFFERS.add_columns(
     OfferRecord.masked_statement.label("statement"),
 ).where(ReportRecord.owner_id == VIEWER_ID, IS_OFFER_VISIBLE_TO_REPORTER)
 SELECT_RECEIVED_OFFER = SELECT_RECEIVED_OFFERS.where(OfferRecord.id == bindparam("offer_id"))
-SELECT_RECEIVED_OFFER_PAGE = paginate(
+SELECT_RECEIVED_OFFER_PAGE = paginate_statement(
     SELECT_RECEIVED_OFFERS.where(OfferRecord.report_id == bindparam("report_id")),
     OfferRecord.created_at,
     OfferRecord.id,

@@ -38,7 +38,7 @@ async def _listen_until_disconnected(database_url: str, sockets: SocketServer) -
         connection.add_termination_listener(lambda _connection: messages.put_nowait(None))
         await connection.add_listener(REVOCATION_CHANNEL, enqueue_message)
         await connection.add_listener(EVENT_CHANNEL, enqueue_message)
-        await sockets.resynchronise_clients()
+        await sockets.resynchronize_clients()
         while True:
             try:
                 message = await asyncio.wait_for(messages.get(), HEARTBEAT_INTERVAL_SECONDS)

@@ -36,7 +36,7 @@ class SocketServer:
         self.asgi_app = socketio.ASGIApp(self._server)
 
     async def emit_event(self, payload: str) -> None:
-        """Emit a `SocketEvent` that `publish_events` serialised."""
+        """Emit a `SocketEvent` that `publish_events` serialized."""
         event = json.loads(payload)
         data = {"refId": event["ref_id"], "notificationId": event["notification_id"]}
         await self._server.emit(event["name"], data, room=event["user_id"])
@@ -46,8 +46,8 @@ class SocketServer:
             if user_session_id in user_session_ids:
                 await self._server.disconnect(socket_id)
 
-    async def resynchronise_clients(self) -> None:
-        """Make up for the revocations and events that were missed while LISTEN was down."""
+    async def resynchronize_clients(self) -> None:
+        """Recover from the revocations and events that were missed while LISTEN was down."""
         connected_ids = set(self._user_session_ids.values())
         parameters = {"ids": list(connected_ids), "now": self._resources.clock()}
         async with self._resources.database.begin() as session:

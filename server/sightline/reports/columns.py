@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any
 
 from sightline.errors import ApiError, ErrorCode
-from sightline.geo import Position, encode_geohash7, get_cell_centre
+from sightline.geo import Position, encode_geohash7, get_cell_center
 from sightline.masking import mask_description_async
 from sightline.plates import hash_plate
 from sightline.reports import rules
@@ -89,5 +89,5 @@ def _derive_time_columns(requested_time: datetime, *, now: datetime) -> ColumnVa
 
 def _derive_position_columns(position: Position) -> ColumnValues:
     rules.validate_position(position)
-    cell = get_cell_centre(position)
+    cell = get_cell_center(position)
     return {"geohash7": encode_geohash7(position), "cell_lat": cell.lat, "cell_lng": cell.lng}

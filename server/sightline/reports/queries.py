@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sightline.media.queries import list_report_voice_attachments, select_photos
 from sightline.models import OfferRecord, PhotoRecord, ReportRecord, VerificationLinkRecord
-from sightline.pagination import PageRequest, fetch_page, paginate
+from sightline.pagination import PageRequest, fetch_page, paginate_statement
 from sightline.reports.columns import ColumnValues
 from sightline.reports.rules import EDIT_WINDOW, convert_to_local_time
 from sightline.reports.schemas import AppealStatus, Report, ReportPage, SharedView
@@ -49,7 +49,7 @@ SELECT_OWN_REPORTS = select(
 
 SELECT_OWN_REPORT = SELECT_OWN_REPORTS.where(ReportRecord.id == bindparam("report_id"))
 COUNT_OWN_REPORTS = select(func.count()).where(ReportRecord.owner_id == VIEWER_ID).correlate(None)
-SELECT_OWN_REPORT_PAGE = paginate(
+SELECT_OWN_REPORT_PAGE = paginate_statement(
     SELECT_OWN_REPORTS.add_columns(COUNT_OWN_REPORTS.label("total_count")),
     ReportRecord.occurred_at,
     ReportRecord.id,

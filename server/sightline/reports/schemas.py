@@ -9,12 +9,12 @@ from sightline.errors import ApiError, ErrorCode
 from sightline.media.schemas import Photo, VoiceAttachment
 from sightline.models import VehicleColour, VehicleType
 from sightline.pagination import Page
-from sightline.plates import normalise_plate
+from sightline.plates import normalize_plate
 from sightline.schemas import Latitude, Longitude, Schema, Text
 
 
 def parse_plate(text: str) -> str:
-    plate = normalise_plate(text)
+    plate = normalize_plate(text)
     if plate is None:
         raise ApiError(ErrorCode.INVALID_PLATE, field="plate")
     return plate

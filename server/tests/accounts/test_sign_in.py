@@ -50,7 +50,7 @@ async def test_first_sign_in_creates_a_user_with_a_random_pseudonym(verify_code,
         ("rider+bike@example.org", "rider@example.org", False),
     ],
 )
-async def test_account_is_identified_by_the_normalised_address(
+async def test_account_is_identified_by_the_normalized_address(
     sign_in, first_email, second_email, is_same_account
 ):
     first_user = await get_json(await sign_in(first_email), "/users/me")

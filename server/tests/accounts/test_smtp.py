@@ -85,7 +85,7 @@ async def test_code_delivered_by_smtp_signs_in(anonymous_client, smtp_server):
     assert response.status_code == 200
 
 
-async def test_envelope_has_the_sender_and_the_normalised_recipient(anonymous_client, smtp_server):
+async def test_envelope_has_the_sender_and_the_normalized_recipient(anonymous_client, smtp_server):
     await anonymous_client.post("/auth/code", json={"email": " Rider@Example.ORG"})
 
     [envelope] = smtp_server.envelopes

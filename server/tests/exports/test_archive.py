@@ -6,8 +6,8 @@ from zipfile import ZipFile
 import pytest
 
 from tests.support.api import create_report, get_json, reload_report
+from tests.support.interactions import REQUESTER_DETAIL
 from tests.support.media import CIPHERTEXT, download_file
-from tests.support.people import REQUESTER_DETAIL
 from tests.support.scenario import create_scenario
 
 ACCOUNT_FILES = {"user.json", "notifications.json", "contact-requests.json", "statements.json"}

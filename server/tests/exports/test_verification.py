@@ -3,8 +3,8 @@ import re
 import pytest
 
 from tests.support.api import create_report, read_json, update_report
+from tests.support.interactions import create_appeal, create_offer, withdraw_offer
 from tests.support.media import upload_photo
-from tests.support.people import create_appeal, create_offer, withdraw_offer
 
 
 async def create_link(client, report):
@@ -115,7 +115,9 @@ async def test_page_uses_the_preferred_language(anonymous_client, url, accept_la
 
 
 @pytest.mark.parametrize("path", ["/reports/{id}/verification-link", "/reports/{id}", "/users/me"])
-async def test_page_is_gone_after_a_deletion(first_client, anonymous_client, report, url, path):
+async def test_page_is_not_found_after_a_deletion(
+    first_client, anonymous_client, report, url, path
+):
     await first_client.delete(path.format(id=report["id"]))
 
     response = await anonymous_client.get(url)
@@ -124,13 +126,15 @@ async def test_page_is_gone_after_a_deletion(first_client, anonymous_client, rep
     assert "This link does not work" in response.text
 
 
-async def test_page_of_a_hidden_report_is_gone(anonymous_client, url, execute_sql):
+async def test_page_of_a_hidden_report_is_not_found(anonymous_client, url, execute_sql):
     await execute_sql("UPDATE reports SET hidden_at = now()")
 
     assert (await anonymous_client.get(url)).status_code == 404
 
 
-async def test_new_link_does_not_revive_a_revoked_url(first_client, anonymous_client, report, url):
+async def test_new_link_does_not_reactivate_a_revoked_url(
+    first_client, anonymous_client, report, url
+):
     await first_client.delete(f"/reports/{report['id']}/verification-link")
 
     new_url = await create_link(first_client, report)

@@ -7,7 +7,7 @@ from tests.support.api import (
     get_json,
     offset_position,
 )
-from tests.support.people import create_match, request_contact
+from tests.support.interactions import create_match, request_contact
 
 
 async def test_match_shows_only_the_rounded_time_distance_band_and_vehicle(

@@ -9,7 +9,7 @@ from tests.support.api import (
     offset_position,
     update_report,
 )
-from tests.support.people import RECIPIENT_DETAIL, apply_contact_action, request_contact
+from tests.support.interactions import RECIPIENT_DETAIL, apply_contact_action, request_contact
 
 
 @pytest.fixture

@@ -18,8 +18,8 @@ def convert_to_vector(lat, lng):
     return math.cos(lat) * math.cos(lng), math.cos(lat) * math.sin(lng), math.sin(lat)
 
 
-def generate_fields(random, centre):
-    x, y, z = (value + random.gauss(0, 0.00002) for value in convert_to_vector(*centre))
+def generate_fields(random, center):
+    x, y, z = (value + random.gauss(0, 0.00002) for value in convert_to_vector(*center))
     age = timedelta(days=random.choice([0, 0, 0, 30]), minutes=random.randint(0, 25))
     return {
         "lat": math.degrees(math.atan2(z, math.hypot(x, y))),
@@ -47,17 +47,17 @@ def get_expected_reason(first, second):
 
 
 @pytest.mark.parametrize(
-    "centre",
+    "center",
     [(52.52, 13.4), (0, 0), (-33.9, 151.2), (-16.8, 180), (78.2, -180), (90, 0), (-89.997, 45)],
     ids=str,
 )
 async def test_matching_equals_the_reference(
-    first_client, second_client, third_client, execute_sql, centre
+    first_client, second_client, third_client, execute_sql, center
 ):
-    random = Random(str(centre))
+    random = Random(str(center))
     reports = []
     for client in [first_client, second_client, third_client] * (REPORT_COUNT // 3):
-        fields = generate_fields(random, centre)
+        fields = generate_fields(random, center)
         report = await create_report(client, **fields)
         reports.append({**fields, "id": report["id"], "owner": client})
 

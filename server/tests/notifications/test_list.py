@@ -3,7 +3,12 @@ from unittest.mock import ANY
 import pytest
 
 from tests.support.api import create_report, get_json, list_matches, list_notifications
-from tests.support.people import apply_contact_action, create_appeal, create_offer, request_contact
+from tests.support.interactions import (
+    apply_contact_action,
+    create_appeal,
+    create_offer,
+    request_contact,
+)
 
 
 @pytest.fixture

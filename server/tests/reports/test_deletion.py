@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import create_report, get_error, list_items, list_matches
-from tests.support.people import list_appeals
+from tests.support.interactions import list_appeals
 from tests.support.scenario import create_scenario
 
 

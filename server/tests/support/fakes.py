@@ -5,7 +5,7 @@ START_TIME = datetime(2026, 6, 15, 12, 0, tzinfo=UTC)
 
 
 class FakeClock:
-    """Stands still at START_TIME until a test advances it."""
+    """Returns START_TIME until a test advances it."""
 
     def __init__(self):
         self.now = START_TIME

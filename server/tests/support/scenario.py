@@ -3,8 +3,8 @@
 from types import SimpleNamespace
 
 from tests.support.api import create_report, list_matches, list_notifications, read_json
+from tests.support.interactions import create_appeal, create_offer, flag_item, request_contact
 from tests.support.media import upload_photo, upload_voice
-from tests.support.people import create_appeal, create_offer, flag_item, request_contact
 
 PLATE = "QX-ZW 987"
 

@@ -4,8 +4,8 @@ from collections import Counter
 import pytest
 
 from tests.support.api import ORIGIN, create_report, list_items, offset_position, post_report
+from tests.support.interactions import create_appeal, post_offer
 from tests.support.media import CIPHERTEXT, download_file, post_photo, upload_voice
-from tests.support.people import create_appeal, post_offer
 from tests.support.sockets import SocketClient, get_token
 from tests.system.workers import RECENT_TIME, run_worker
 

@@ -39,14 +39,14 @@ class Camera:
         radius_px = radius * FOCAL_LENGTH_PX / z
         self._canvas.rounded_rectangle(corners, radius_px, fill=self._apply_haze(colour, z))
 
-    def draw_disc(self, centre: Point, radius: float, colour: str) -> None:
-        radius_px = radius * FOCAL_LENGTH_PX / centre[2]
-        fill = self._apply_haze(colour, centre[2])
-        self._canvas.circle(self._project(centre), radius_px, fill=fill)
+    def draw_disc(self, center: Point, radius: float, colour: str) -> None:
+        radius_px = radius * FOCAL_LENGTH_PX / center[2]
+        fill = self._apply_haze(colour, center[2])
+        self._canvas.circle(self._project(center), radius_px, fill=fill)
 
-    def draw_text(self, centre: Point, text: str, height: float, colour: str) -> None:
-        font = ImageFont.load_default(height * FOCAL_LENGTH_PX / centre[2])
-        self._canvas.text(self._project(centre), text, colour, font, anchor="mm", stroke_width=1)
+    def draw_text(self, center: Point, text: str, height: float, colour: str) -> None:
+        font = ImageFont.load_default(height * FOCAL_LENGTH_PX / center[2])
+        self._canvas.text(self._project(center), text, colour, font, anchor="mm", stroke_width=1)
 
     def _draw_polygon(self, corners: list[Point], colour: str) -> None:
         fill = self._apply_haze(colour, corners[0][2])

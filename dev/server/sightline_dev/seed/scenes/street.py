@@ -70,5 +70,5 @@ def _draw_tree(camera: Camera, random: Random, *, x: float, z: float) -> None:
     camera.draw_face((x - 0.13, x + 0.13), (0, 4.5), z, "#5A4A3E")
     for layer_index, colour in enumerate(LEAF_COLOURS):
         for _ in range(12):
-            centre = (x + random.uniform(-1.2, 1.2), random.uniform(4.2, 6.2) + layer_index / 4, z)
-            camera.draw_disc(centre, 1 - layer_index / 4, colour)
+            center = (x + random.uniform(-1.2, 1.2), random.uniform(4.2, 6.2) + layer_index / 4, z)
+            camera.draw_disc(center, 1 - layer_index / 4, colour)

@@ -1,4 +1,4 @@
-"""A vehicle seen from behind, centred on x = 0."""
+"""A vehicle seen from behind, centered on x = 0."""
 
 from dataclasses import dataclass
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.people import create_appeal, create_match, create_offer
+from tests.support.interactions import create_appeal, create_match, create_offer
 
 
 @pytest.fixture

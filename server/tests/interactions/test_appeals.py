@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from sightline.geo import Position, get_cell_centre
+from sightline.geo import Position, get_cell_center
 from tests.support.api import (
     INCIDENT_TIME,
     ORIGIN,
@@ -12,9 +12,9 @@ from tests.support.api import (
     get_json,
     offset_position,
 )
-from tests.support.people import create_appeal, list_appeals
+from tests.support.interactions import create_appeal, list_appeals
 
-CELL_CENTRE = get_cell_centre(ORIGIN)
+CELL_CENTER = get_cell_center(ORIGIN)
 
 
 async def test_other_user_receives_exactly_the_public_fields(reporter, witness):
@@ -29,8 +29,8 @@ async def test_other_user_receives_exactly_the_public_fields(reporter, witness):
     expected = {
         "id": report["id"],
         "occurredAt": "2026-06-15T10:40:00Z",
-        "cellLat": CELL_CENTRE.lat,
-        "cellLng": CELL_CENTRE.lng,
+        "cellLat": CELL_CENTER.lat,
+        "cellLng": CELL_CENTER.lng,
         "vehicleType": "car",
         "vehicleColour": "black",
         "description": "It was •••. Call •••.",
@@ -78,31 +78,31 @@ async def test_appeal_is_listed_for_60_days(witness, clock, seconds, expected_co
     [(4995, 0, 1), (5005, 0, 0), (0, -4995, 1), (0, -5005, 0), (3500, 3500, 1), (3600, 3600, 0)],
 )
 async def test_default_search_area_is_a_circle_of_5_km(witness, north_m, east_m, expected_count):
-    centre = offset_position(CELL_CENTRE, north_m=north_m, east_m=east_m)
+    center = offset_position(CELL_CENTER, north_m=north_m, east_m=east_m)
 
-    assert len(await list_appeals(witness, centre)) == expected_count
+    assert len(await list_appeals(witness, center)) == expected_count
 
 
-async def test_small_radius_finds_the_cell_centre_but_not_the_exact_position(reporter, witness):
-    position = offset_position(CELL_CENTRE, north_m=80)
+async def test_small_radius_finds_the_cell_center_but_not_the_exact_position(reporter, witness):
+    position = offset_position(CELL_CENTER, north_m=80)
     await create_appeal(reporter, position=position)
 
     assert await list_appeals(witness, position, km=0.05) == []
-    assert len(await list_appeals(witness, CELL_CENTRE, km=0.05)) == 1
+    assert len(await list_appeals(witness, CELL_CENTER, km=0.05)) == 1
 
 
 @pytest.mark.parametrize(
-    ("position", "centre"),
+    ("position", "center"),
     [
         (Position(-16.8, 179.99), Position(-16.8, -179.99)),
         (Position(89.99, 10), Position(89.99, -170)),
     ],
     ids=["antimeridian", "pole"],
 )
-async def test_search_crosses_the_edges_of_the_map(reporter, witness, position, centre):
+async def test_search_crosses_the_antimeridian_and_poles(reporter, witness, position, center):
     await create_appeal(reporter, position=position)
 
-    assert len(await list_appeals(witness, centre)) == 1
+    assert len(await list_appeals(witness, center)) == 1
 
 
 @pytest.mark.parametrize(

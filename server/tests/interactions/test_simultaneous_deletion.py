@@ -4,14 +4,14 @@ import asyncio
 
 import pytest
 
-from tests.support.media import post_photo
-from tests.support.people import (
+from tests.support.interactions import (
     create_appeal,
     create_offer,
     post_contact_action,
     post_contact_request,
     post_offer,
 )
+from tests.support.media import post_photo
 from tests.support.scenario import create_scenario
 
 

@@ -1,8 +1,7 @@
 import pytest
 
 from tests.support.api import get_error, get_json, list_items, list_notifications, reload_report
-from tests.support.media import upload_photo
-from tests.support.people import (
+from tests.support.interactions import (
     block_author,
     create_appeal,
     create_offer,
@@ -13,6 +12,7 @@ from tests.support.people import (
     reload_contact_request,
     request_contact,
 )
+from tests.support.media import upload_photo
 
 
 async def test_blocking_hides_only_that_appeal_of_its_author(reporter, witness, appeal):

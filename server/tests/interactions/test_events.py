@@ -2,14 +2,14 @@
 
 from unittest.mock import ANY
 
-from tests.support.media import upload_photo
-from tests.support.people import (
+from tests.support.interactions import (
     apply_contact_action,
     block_author,
     create_offer,
     request_contact,
     withdraw_offer,
 )
+from tests.support.media import upload_photo
 
 
 def build_event(name, subject, *, notification_id=None):

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import get_json
-from tests.support.people import apply_contact_action, block_author, request_contact
+from tests.support.interactions import apply_contact_action, block_author, request_contact
 
 
 @pytest.fixture(autouse=True)

@@ -7,8 +7,8 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api import create_report, get_error
+from tests.support.interactions import REQUESTER_DETAIL, STATEMENT
 from tests.support.media import CIPHERTEXT, VOICE_QUERY, build_image
-from tests.support.people import REQUESTER_DETAIL, STATEMENT
 from tests.support.scenario import create_scenario, get_route_resource
 
 OPENAPI = json.loads((Path(__file__).parents[1] / "openapi.json").read_bytes())
@@ -17,7 +17,7 @@ PUBLIC_ROUTES = {"POST /auth/code", "POST /auth/verify", "GET /health", "GET /ve
 
 
 async def send_valid_request(client, route, resource_id):
-    """Send input that passes validation, so that only authorisation can refuse the request."""
+    """Send input that passes validation, so that only authorization can refuse the request."""
     method, path = route.split()
     if path.endswith("/photos"):
         options = {"files": {"file": build_image()}}

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.api import update_report
-from tests.support.people import (
+from tests.support.interactions import (
     STATEMENT,
     create_match,
     create_offer,

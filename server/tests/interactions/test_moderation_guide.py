@@ -9,8 +9,14 @@ import pytest
 
 from sightline.cleanup import run_cleanup
 from tests.support.api import list_items, list_notifications
+from tests.support.interactions import (
+    STATEMENT,
+    flag_item,
+    list_appeals,
+    list_offers,
+    request_contact,
+)
 from tests.support.media import upload_photo
-from tests.support.people import STATEMENT, flag_item, list_appeals, list_offers, request_contact
 
 GUIDE = (Path(__file__).parents[3] / "docs/moderation.md").read_text(encoding="utf-8")
 SQL_BY_HEADING = dict(re.findall(r"## ([^\n]+)\n\n```sql\n(.+?)```", GUIDE, re.DOTALL))

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.api import get_error, get_json, list_items, list_notifications
-from tests.support.people import (
+from tests.support.interactions import (
     RECIPIENT_DETAIL,
     REQUESTER_DETAIL,
     apply_contact_action,

@@ -11,14 +11,14 @@ from tests.support.api import (
     read_json,
     reload_report,
 )
-from tests.support.media import download_file, post_photo, upload_photo
-from tests.support.people import (
+from tests.support.interactions import (
     create_appeal,
     create_offer,
     list_offers,
     post_offer,
     withdraw_offer,
 )
+from tests.support.media import download_file, post_photo, upload_photo
 
 PERSONAL_STATEMENT = "The plate was K-XY 42. Write to me@example.org"
 
@@ -102,13 +102,13 @@ async def test_appeal_takes_offers_for_60_days(witness, appeal, clock, seconds, 
     assert get_error(await post_offer(witness, appeal)) == expected
 
 
-async def test_double_tap_without_a_key_creates_one_offer(witness, appeal):
+async def test_parallel_requests_without_a_key_create_one_offer(witness, appeal):
     responses = await asyncio.gather(post_offer(witness, appeal), post_offer(witness, appeal))
 
     assert set(map(get_error, responses)) == {(201, None), (409, "already_offered")}
 
 
-async def test_double_tap_with_a_key_returns_the_same_offer(witness, appeal):
+async def test_parallel_requests_with_one_key_return_the_same_offer(witness, appeal):
     first_offer, second_offer = await asyncio.gather(
         *(create_offer(witness, appeal, idempotency_key="key") for _ in range(2))
     )

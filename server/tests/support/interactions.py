@@ -19,8 +19,8 @@ async def create_appeal(client, **fields):
     return await create_report(client, seekWitnesses=True, **fields)
 
 
-async def list_appeals(client, centre=ORIGIN, **query):
-    return await list_items(client, "/appeals", lat=centre.lat, lng=centre.lng, **query)
+async def list_appeals(client, center=ORIGIN, **query):
+    return await list_items(client, "/appeals", lat=center.lat, lng=center.lng, **query)
 
 
 async def create_match(first_client, second_client, *, plate="BAB123", **fields):
