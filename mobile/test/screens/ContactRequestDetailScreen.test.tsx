@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { apiMock, mockStateChange } from '../support/apiMock';
 import { getTimestampInDays } from '../support/factories';
@@ -83,6 +83,15 @@ describe('a revealed detail', () => {
     await pressButton(label);
 
     expect(linking.openedUrls).toEqual([expectedUrl]);
+  });
+
+  test('is not written to the disk', async () => {
+    const { files } = await openRequest({ status: 'accepted', otherDetail: 'witness@example.org' });
+    await screen.findByText('witness@example.org');
+
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(await files.readText('document/user-1/queries.json')).not.toContain('witness@example.org');
   });
 
   test('can be copied', async () => {

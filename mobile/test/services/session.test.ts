@@ -58,6 +58,15 @@ test('signing out deletes cached reports and temporary files', async () => {
   expect([...adapters.files.contents.keys()]).toEqual([]);
 });
 
+test("signing out dismisses the account's system notifications", async () => {
+  const { adapters, session } = await createSignedInServices();
+  const dismissAll = jest.spyOn(adapters.systemNotifications, 'dismissAll');
+
+  await session.endSession();
+
+  expect(dismissAll).toHaveBeenCalledTimes(1);
+});
+
 test("an account never receives the next account's token", async () => {
   const { account, session } = await createSignedInServices();
 
