@@ -67,3 +67,16 @@ async def test_witness_account_deletion_removes_their_offer_and_photo(
     assert scenario.offer["id"] not in dump_database()
     # The reporter's photo, its thumbnail and the recording remain.
     assert len(list_media_files()) == 3
+
+
+@pytest.mark.parametrize(
+    "rows", ["sign_in_codes WHERE email_hash", "rate_limit_events WHERE subject_hash"]
+)
+async def test_account_deletion_removes_the_hash_of_the_address(first_client, execute_sql, rows):
+    await first_client.post("/auth/code", json={"email": "first@example.org"})
+    email_hash = (await execute_sql("SELECT email_hash FROM sign_in_codes")).scalar_one()
+
+    await first_client.delete("/users/me")
+
+    result = await execute_sql(f"SELECT count(*) FROM {rows} = :email_hash", email_hash=email_hash)
+    assert result.scalar_one() == 0

@@ -221,6 +221,14 @@ async def test_withdrawal_removes_a_pending_request(reporter, witness, offer):
     assert await list_items(reporter, "/contact-requests") == []
 
 
+async def test_withdrawal_keeps_an_accepted_request(reporter, witness, offer):
+    accepted = await apply_contact_action(reporter, await request_contact(witness, offer), "accept")
+
+    await withdraw_offer(witness, offer)
+
+    assert await list_items(reporter, "/contact-requests") == [accepted]
+
+
 async def test_withdrawn_offer_takes_no_request(reporter, witness, offer):
     await withdraw_offer(witness, offer)
 

@@ -155,6 +155,12 @@ async def test_reporter_can_download_a_witness_photo(reporter, witness, offer):
     assert await download_file(reporter, path) == await download_file(witness, path)
 
 
+async def test_third_user_cannot_download_a_witness_photo(witness, third_client, offer):
+    photo = await upload_photo(witness, offer)
+
+    assert get_error(await third_client.get(f"/photos/{photo['id']}")) == (404, "not_found")
+
+
 async def test_fourth_photo_is_refused(witness, offer):
     for _ in range(3):
         await upload_photo(witness, offer)
