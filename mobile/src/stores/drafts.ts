@@ -27,7 +27,7 @@ export interface Draft {
   sequenceNumber: number | null;
   /** Whether it was reopened after its first save, so that the server may have older values. */
   wasReopened: boolean;
-  /** Set once a response has shown that the server has the report. */
+  /** Null unless `status` is `uploaded`. */
   reportId: string | null;
   /** Why the last upload attempt failed. */
   errorCode: ApiErrorCode | null;

@@ -46,14 +46,11 @@ export async function uploadDraft(
 ): Promise<void> {
   const report = await sendValues(account, draft).catch((error) => recordFailure(account, draft, error));
 
-  const currentDraft = findDraft(account, draft.id);
-  if (currentDraft === draft) {
+  // If the user edited or discarded the draft during the request, a later step sends that change.
+  if (findDraft(account, draft.id) === draft) {
     cacheReport(account.queryClient, report);
     onUploaded(report);
     await account.drafts.saveRecord({ ...draft, status: 'uploaded', reportId: report.id });
-  } else if (currentDraft) {
-    // The user edited or discarded it during the request. A later step sends that change.
-    await account.drafts.saveRecord({ ...currentDraft, reportId: report.id });
   }
 }
 
@@ -68,7 +65,7 @@ export async function finalizeUploadedDraft(account: AccountData, { id, reportId
 
 /** The queue's step for a `discarded` draft. */
 export async function finalizeDiscardedDraft(account: AccountData, draft: Draft): Promise<void> {
-  const reportId = draft.reportId ?? (await findCreatedReportId(account, draft));
+  const reportId = await findCreatedReportId(account, draft);
   if (reportId) {
     await deleteReport(account, reportId);
   }

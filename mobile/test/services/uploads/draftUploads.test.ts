@@ -1,4 +1,6 @@
 import { discardDraft, findDraft, reopenDraft } from '../../../src/services/drafts';
+import { cacheReport } from '../../../src/services/reportCache';
+import { deleteReport } from '../../../src/services/reportDeletion';
 import { editDraft, listPhotoFiles, queueDraft, startAccount, storePhoto } from '../../support/drafts';
 import { faults } from '../../support/reportServer';
 import { storeVoiceNote } from '../../support/voiceNotes';
@@ -137,6 +139,19 @@ test('a draft that is discarded during its request is deleted from the server', 
   await processQueue();
 
   expect(server.listRequests(/^DELETE/)).toHaveLength(1);
+  expect(server.reports).toEqual([]);
+});
+
+test('a report that is deleted after a lost response is not created again', async () => {
+  const { account, server, processQueue } = await startAccount();
+  await queueDraft(account);
+  server.injectFault(CREATE_ROUTE, faults.responseLost);
+  await processQueue();
+  cacheReport(account.queryClient, server.reports[0]);
+
+  await deleteReport(account, 'report-1');
+  await processQueue();
+
   expect(server.reports).toEqual([]);
 });
 

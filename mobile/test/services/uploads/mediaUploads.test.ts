@@ -46,6 +46,15 @@ test('attempts without a connection are not counted', async () => {
   expect(listUploads(account)).toMatchObject([{ status: 'pending', failureCount: 0 }]);
 });
 
+test('an attempt with an expired token is not counted', async () => {
+  const { account, server, processQueue } = await startWithQueuedPhoto();
+  server.injectFault(PHOTO_ROUTE, () => [401, { code: 'unauthenticated' }]);
+
+  await processQueue();
+
+  expect(listUploads(account)).toMatchObject([{ status: 'pending', failureCount: 0 }]);
+});
+
 test('a refused photo is not retried, and does not block the next one', async () => {
   const { account, server, processQueue } = await startAccount();
   const photos = [await storePhoto(account), await storePhoto(account)];
