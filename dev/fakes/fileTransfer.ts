@@ -3,7 +3,7 @@ import type { FileStore } from '@sightline/mobile/src/adapters/storage';
 
 import type { FakeNetworkMonitor } from './network';
 
-export interface FakeUpload extends UploadRequest {
+interface FakeUpload extends UploadRequest {
   content: Uint8Array;
 }
 

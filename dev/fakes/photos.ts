@@ -21,7 +21,7 @@ function parseJsonImage(content: FileContent): ImageSize {
   return JSON.parse(new TextDecoder().decode(content)) as ImageSize;
 }
 
-export type FakePhoto = Partial<Omit<PickedImage, 'uri'>>;
+type FakePhoto = Partial<Omit<PickedImage, 'uri'>>;
 
 export interface FakeImagePicker extends ImagePicker {
   /** What the user takes or picks next; an empty array cancels. It is reset to one photo after each use. */

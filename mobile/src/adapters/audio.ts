@@ -30,7 +30,7 @@ export interface SpeechRecognizer {
   recoverAudio(startedAtMs: number): Promise<string | null>;
 }
 
-export interface AudioRecording {
+interface AudioRecording {
   /** Resolves with the URI of the temporary M4A file. */
   stop(): Promise<string>;
 }

@@ -4,7 +4,7 @@ export interface ImageSize {
 }
 
 /** A temporary image file. The size is that of the upright image. */
-export interface ImageFile extends ImageSize {
+interface ImageFile extends ImageSize {
   uri: string;
 }
 

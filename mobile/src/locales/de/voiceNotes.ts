@@ -48,7 +48,7 @@ export const voiceNotes = {
   attached: 'Sprachnotiz angehängt',
   attachNote: 'Sprachnotiz anhängen',
   chooseNote: 'Sprachnotiz auswählen',
-  attachToReportTitle: 'An Meldung {{caseNumber}} anhängen?',
+  attachToReportTitle: 'Anhängen an Meldung\n{{caseNumber}}?',
   attachToDraftTitle: 'An diesen Entwurf anhängen?',
   chooseReport: 'Meldung auswählen',
   remove: 'Sprachnotiz entfernen: {{time}}',

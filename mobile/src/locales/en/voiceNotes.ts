@@ -44,7 +44,7 @@ export const voiceNotes = {
   attached: 'Voice note attached',
   attachNote: 'Attach voice note',
   chooseNote: 'Choose a voice note',
-  attachToReportTitle: 'Attach to report {{caseNumber}}?',
+  attachToReportTitle: 'Attach to report\n{{caseNumber}}?',
   attachToDraftTitle: 'Attach to this draft?',
   chooseReport: 'Choose a report',
   remove: 'Remove voice note from {{time}}',

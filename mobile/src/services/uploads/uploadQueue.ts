@@ -12,7 +12,7 @@ const MIN_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** What screens show of the running queue. It is not persisted. */
-export interface QueueState {
+interface QueueState {
   /** The file that is being transferred. */
   transfer: { uploadId: string; fraction: number } | null;
   reportsByDraftId: Record<string, Report>;

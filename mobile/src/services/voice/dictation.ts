@@ -34,10 +34,10 @@ export type StopReason = 'user' | 'time_limit' | 'interruption';
 export type ActivePhaseName = 'starting' | 'recording' | 'saving';
 export type FailedPhaseName = 'permission_denied' | 'start_failed' | 'empty';
 
-export type DictationPhase =
+type DictationPhase =
   { name: ActivePhaseName | FailedPhaseName } | { name: 'saved'; note: VoiceNote; stopReason: StopReason };
 
-export interface DictationState {
+interface DictationState {
   phase: DictationPhase;
   availability: TranscriptionAvailability;
   elapsedSec: number;
