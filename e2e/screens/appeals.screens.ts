@@ -43,7 +43,7 @@ test('appeals on the map, and answering one', async ({ user, createAccount, posi
   await pressButton(t('appeals.marker', { count: 3 }));
   await page.mouse.move(195, 200);
   await page.mouse.down();
-  await page.mouse.move(215, 230, { steps: 4 });
+  await page.mouse.move(230, 300, { steps: 4 });
   await page.mouse.up();
   await expect(page.getByRole('button', { name: t('appeals.searchArea') })).toBeVisible();
   await captureScreen(page, 'appeals-cell');

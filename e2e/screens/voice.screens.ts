@@ -75,6 +75,14 @@ test('dictation without a microphone, a model or an audio file', async ({ page, 
   await clickButton(page, t('dictate.stop'));
   await waitForButton(page, t('dictate.keepForLater'));
   await captureScreen(page, 'dictate-saved-without-transcript');
+  await clickButton(page, t('dictate.keepForLater'));
+
+  await evaluateOnDevice(page, ({ audioRecorder }) => {
+    audioRecorder.startRecording = () => Promise.reject(new Error('The microphone is in use'));
+  });
+  await clickButton(page, t('voiceNotes.record'));
+  await expect(page.getByText(t('dictate.failures.start_failed.title'))).toBeVisible();
+  await captureScreen(page, 'dictate-busy');
 });
 
 test('attaching a voice note', async ({ user, page, t }) => {

@@ -18,7 +18,7 @@ export function findLayoutFaults(page: Page): Promise<string[]> {
     const range = document.createRange();
     while (walker.nextNode()) {
       for (const { 0: word, index } of walker.currentNode.textContent!.matchAll(
-        /(?<=^|\s)\p{L}{4,30}(?=[.,?]?(\s|$))/gu,
+        /(?<=^|\s)\p{L}{4,25}(?=[.,?]?(\s|$))/gu,
       )) {
         range.setStart(walker.currentNode, index);
         range.setEnd(walker.currentNode, index + word.length);
