@@ -46,3 +46,9 @@ test('returns to the open screen when the same user signs in again', async () =>
 
   expect(getCurrentRoute()).toEqual(route);
 });
+
+test('a signed-in app registers its push gateway', async () => {
+  const { adapters } = await renderApp();
+
+  expect(adapters.pushGateway.isRegistered).toBe(true);
+});
