@@ -66,6 +66,6 @@ export function MatchComparison({ match, report }: { match: Match; report: Repor
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm + 2 },
-  label: { width: 64 },
+  label: { width: 70 },
   value: { flex: 1 },
 });

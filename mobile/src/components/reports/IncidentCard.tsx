@@ -8,7 +8,7 @@ import type { Report } from '../../types/api';
 import { formatCoordinates } from '../../utils/geo';
 import { describeVehicle } from '../../utils/vehicles';
 import { Card } from '../ui/Card';
-import { Pill } from '../ui/Pill';
+import { Icon } from '../ui/Icon';
 import { Plate } from '../ui/Plate';
 import { Text } from '../ui/Text';
 import { WrapRow } from '../ui/WrapRow';
@@ -31,18 +31,13 @@ export function IncidentCard({ incident, plate, statusPill, children }: Incident
   return (
     <Card
       cover={
-        <View>
-          <MapView
-            region={region}
-            pin={region.center}
-            isInteractive={false}
-            label={t('report.mapLabel')}
-            style={styles.map}
-          />
-          <View style={styles.coordinates}>
-            <Pill label={formatCoordinates(incident)} />
-          </View>
-        </View>
+        <MapView
+          region={region}
+          pin={region.center}
+          isInteractive={false}
+          label={t('report.mapLabel')}
+          style={styles.map}
+        />
       }
     >
       <WrapRow>
@@ -53,13 +48,18 @@ export function IncidentCard({ incident, plate, statusPill, children }: Incident
         {statusPill}
       </WrapRow>
       {children}
+      <View style={styles.coordinates}>
+        <Icon name="location" size={14} color="textSecondary" />
+        <Text selectable variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
+          {formatCoordinates(incident)}
+        </Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   map: { height: 120 },
-  // At the top, because the map's attribution is at the bottom.
-  coordinates: { position: 'absolute', top: spacing.sm, left: spacing.sm, right: spacing.sm, alignItems: 'flex-start' },
+  coordinates: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   vehicle: { flexGrow: 1 },
 });
