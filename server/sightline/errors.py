@@ -40,11 +40,7 @@ class ErrorCode(StrEnum):
     TIME_TOO_OLD = "time_too_old", 422, "Time cannot be more than 90 days back"
     INVALID_POSITION = "invalid_position", 422, "Position 0,0 means that there was no fix"
     INVALID_PLATE = "invalid_plate", 422, "A plate must have 2 to 10 letters or digits"
-    INVALID_IMAGE = (
-        "invalid_image",
-        422,
-        "Expected a JPEG, PNG or WebP of up to 50 megapixels (20 for WebP or an alpha channel)",
-    )
+    INVALID_IMAGE = "invalid_image", 422, "Expected a JPEG, PNG or WebP of up to 50 megapixels"
     INVALID_CONTACT_DETAIL = "invalid_contact_detail", 422, "Expected an e-mail or phone number"
 
     TOO_MANY_ATTEMPTS = "too_many_attempts", 429, "Too many attempts; request a new code"

@@ -12,8 +12,6 @@ from sightline.errors import ApiError, ErrorCode
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_PIXEL_COUNT = 50_000_000
-# A WebP, or a PNG with an alpha channel, needs 9 to 12 bytes of memory per pixel instead of 2 to 7.
-MAX_WEBP_OR_ALPHA_PIXEL_COUNT = 20_000_000
 PHOTO_EDGE_PX = 2560
 THUMBNAIL_EDGE_PX = 480
 JPEG_QUALITY = 88
@@ -52,7 +50,7 @@ def _decode_pixels(file: IO[bytes]) -> Image.Image:
     """Return a new RGB image with only the visible pixels, so no metadata is carried over."""
     with Image.open(file, formats=ACCEPTED_FORMATS) as source:
         # `open` has read only the header.
-        if source.width * source.height > _get_max_pixel_count(source):
+        if source.width * source.height > MAX_PIXEL_COUNT:
             raise ApiError(ErrorCode.INVALID_IMAGE, field="file")
         source.thumbnail((PHOTO_EDGE_PX, PHOTO_EDGE_PX), reducing_gap=1)
         orientation = _read_orientation(source)
@@ -65,11 +63,6 @@ def _decode_pixels(file: IO[bytes]) -> Image.Image:
     image.getexif()[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(image, in_place=True)
     return image
-
-
-def _get_max_pixel_count(image: Image.Image) -> int:
-    is_webp_or_alpha = image.format == "WEBP" or "A" in image.getbands()
-    return MAX_WEBP_OR_ALPHA_PIXEL_COUNT if is_webp_or_alpha else MAX_PIXEL_COUNT
 
 
 def _read_orientation(image: Image.Image) -> int:

@@ -41,10 +41,7 @@ async def upload_report_photo(
     now: CurrentTime,
     idempotency_key: IdempotencyKey = None,
 ) -> Photo:
-    """Accept a JPEG, PNG or WebP of up to 15 MB and 50 megapixels; a report holds 6.
-
-    A WebP, or a PNG with an alpha channel, can have up to 20 megapixels.
-    """
+    """Accept a JPEG, PNG or WebP of up to 15 MB and 50 megapixels; a report holds 6."""
     upload = Upload(REPORT_PHOTO, id, user_id, idempotency_key, now)
     return await service.add_photo(database, media_store, upload, file=file.file)
 

@@ -150,16 +150,6 @@ async def test_50_megapixels_is_the_limit(first_client, report, height, expected
     assert (await post_photo(first_client, report, content=content)).status_code == expected_status
 
 
-@pytest.mark.parametrize(("mode", "image_format"), [("RGB", "WEBP"), ("LA", "PNG")])
-@pytest.mark.parametrize(("height", "expected_status"), [(4000, 201), (4001, 422)])
-async def test_20_megapixels_is_the_limit_for_webp_and_alpha(
-    first_client, report, mode, image_format, height, expected_status
-):
-    content = encode_image(Image.new(mode, (5000, height)), image_format, method=0)
-
-    assert (await post_photo(first_client, report, content=content)).status_code == expected_status
-
-
 @pytest.mark.parametrize(("excess", "expected_status"), [(0, 201), (1024, 413)])
 async def test_15_mb_is_the_limit(first_client, report, excess, expected_status):
     content = build_image().ljust(MAX_FILE_SIZE + excess, b"\0")
