@@ -14,6 +14,7 @@ from sightline.application import create_app
 from sightline.database import DatabaseUnavailableError
 from sightline_dev.databases import (
     create_temporary_database,
+    get_database_name,
     get_database_url,
     prepare_database,
     remove_credentials,
@@ -54,7 +55,11 @@ async def serve_api(database_url: str, arguments: Namespace) -> None:
         media_directory=arguments.data_directory / "media",
         public_url=f"http://localhost:{arguments.port}",
     )
-    if not arguments.temporary_database:
+    if arguments.temporary_database:
+        # The app benchmark connects to it to reset daily limits.
+        arguments.data_directory.mkdir(parents=True, exist_ok=True)
+        (arguments.data_directory / "database_name").write_text(get_database_name(database_url))
+    else:
         await seed_database(settings)
         print(f"Test logins: {', '.join(TEST_LOGINS)}")
     app = create_app(settings, mailer=ConsoleMailer(arguments.data_directory / "outbox"))

@@ -29,6 +29,10 @@ def get_database_url() -> str:
     return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
 
 
+def get_database_name(database_url: str) -> str:
+    return unquote(urlsplit(database_url).path.removeprefix("/"))
+
+
 def create_alembic_config(database_url: str) -> Config:
     return Config(
         toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url}
@@ -82,7 +86,7 @@ async def _execute_on_server(database_url: str, statement: str) -> None:
     """Run `statement` in the `postgres` database, with `{name}` set to the URL's database."""
     connection = await open_connection(_replace_database_name(database_url, "postgres"))
     try:
-        name = unquote(urlsplit(database_url).path.removeprefix("/"))
+        name = get_database_name(database_url)
         quoted_name = await connection.fetchval("SELECT quote_ident($1)", name)
         await connection.execute(statement.format(name=quoted_name))
     finally:
