@@ -11,6 +11,7 @@ import { peopleScreens } from './peopleScreens';
 import { reportScreens } from './reportScreens';
 import { TabNavigator } from './TabNavigator';
 import { voiceScreens } from './voiceScreens';
+import { DoubleTapGuard } from '../components/ui/DoubleTapGuard';
 import { useColors, useIsDarkTheme } from '../styles/theme';
 
 const RootStack = createNativeStackNavigator({
@@ -37,13 +38,20 @@ const RootStackNavigator = RootStack.getComponent();
 
 export function RootNavigator(): ReactNode {
   const [isReady, setIsReady] = useState(false);
+  const [topRouteKey, setTopRouteKey] = useState<string>();
   useSystemNotificationLinks(isReady);
 
   const { background } = useColors();
   const theme = { ...DefaultTheme, dark: useIsDarkTheme(), colors: { ...DefaultTheme.colors, background } };
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+      onStateChange={(state) => setTopRouteKey(state?.routes.at(-1)?.key)}
+    >
       <RootStackNavigator />
+      {topRouteKey && <DoubleTapGuard key={topRouteKey} />}
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { DeviceSetup } from '../components/onboarding/DeviceSetup';
 import { IntroPager } from '../components/onboarding/IntroPager';
+import { DoubleTapGuard } from '../components/ui/DoubleTapGuard';
 import { Screen } from '../components/ui/Screen';
 import { useServices } from '../hooks/useServices';
 
@@ -15,6 +16,7 @@ export function OnboardingScreen(): ReactNode {
       ) : (
         <IntroPager onFinish={() => setIsIntroFinished(true)} />
       )}
+      {isIntroFinished && <DoubleTapGuard />}
     </Screen>
   );
 }

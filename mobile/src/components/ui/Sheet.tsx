@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { sheetAppearance } from './sheetAppearance';
 import { SetSheetCountContext } from './SheetHost';
 import { Text } from './Text';
@@ -73,6 +74,7 @@ export function Sheet({ title, children, isLocked, onClose }: SheetProps): React
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        <DoubleTapGuard />
       </View>
     </Portal>
   );

@@ -2,6 +2,8 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, type Dispatch, type ReactNode, type SetStateAction, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 export const SetSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
 
 /** Draws open sheets above `children`, and hides `children` from TalkBack meanwhile. */
@@ -16,6 +18,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
           style={styles.content}
         >
           {children}
+          {sheetCount === 0 && <DoubleTapGuard />}
         </View>
       </PortalProvider>
     </SetSheetCountContext>
