@@ -88,7 +88,7 @@ export function ReportFormBody({
       </ScrollContent>
       <ScreenFooter>
         <FieldError message={saveError} />
-        <SaveButton label={saveLabel} isSubmitting={isSubmitting} onValid={onSave} onInvalid={scrollToFirstError} />
+        <SaveButton label={saveLabel} onValid={onSave} onInvalid={scrollToFirstError} />
       </ScreenFooter>
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -10,18 +10,17 @@ import { Button } from '../ui/Button';
 
 interface SaveButtonProps {
   label: string;
-  isSubmitting: boolean;
   /** Must not reject. */
   onValid(values: ReportFormValues): Promise<unknown>;
   onInvalid(errors: FieldErrors<ReportFormValues>): void;
 }
 
-export function SaveButton({ label, isSubmitting, onValid, onInvalid }: SaveButtonProps): ReactNode {
+/** A press during a photo import submits the form when the import has finished. */
+export function SaveButton({ label, onValid, onInvalid }: SaveButtonProps): ReactNode {
   const { haptics } = useAdapters();
   const { handleSubmit } = useReportFormContext();
   const isImportingPhotos = useIsImportingPhotos();
-  // The second tap of a double tap can arrive before the button has been disabled.
-  const isHandlingPress = useRef(false);
+  const [isSaveRequested, setIsSaveRequested] = useState(false);
 
   function handleValid(values: ReportFormValues): Promise<unknown> {
     Keyboard.dismiss();
@@ -33,12 +32,12 @@ export function SaveButton({ label, isSubmitting, onValid, onInvalid }: SaveButt
     onInvalid(errors);
   }
 
-  function handlePress(): void {
-    if (!isHandlingPress.current) {
-      isHandlingPress.current = true;
-      void handleSubmit(handleValid, handleInvalid)().finally(() => (isHandlingPress.current = false));
+  const submitForm = useEffectEvent(() => handleSubmit(handleValid, handleInvalid)());
+  useEffect(() => {
+    if (isSaveRequested && !isImportingPhotos) {
+      void submitForm().finally(() => setIsSaveRequested(false));
     }
-  }
+  }, [isImportingPhotos, isSaveRequested]);
 
-  return <Button label={label} isLoading={isSubmitting || isImportingPhotos} onPress={handlePress} />;
+  return <Button label={label} isLoading={isSaveRequested} onPress={() => setIsSaveRequested(true)} />;
 }

@@ -1,5 +1,5 @@
 import { createFakeAdapters } from '@sightline/fakes';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listPhotoFiles } from '../../support/drafts';
 import { pressButton } from '../../support/pressButton';
@@ -38,7 +38,7 @@ test('the other photos are added when one is unreadable', async () => {
   expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
 });
 
-test('the form can be neither saved nor closed while photos are being prepared', async () => {
+test('the form cannot be closed while photos are being prepared', async () => {
   const { adapters } = await openNewReport();
   adapters.imageEncoder.encodeJpeg = () => new Promise(() => {});
   await choosePhotos(adapters, [{}]);
@@ -46,7 +46,21 @@ test('the form can be neither saved nor closed while photos are being prepared',
   await pressButton('Close');
 
   expect(getCurrentRoute().name).toBe('NewReport');
-  expect(screen.getByRole('button', { name: 'Save report' })).toBeDisabled();
+});
+
+test('saving while a photo is being prepared sends the report with that photo', async () => {
+  const { adapters, server } = await openNewReport();
+  const { encodeJpeg } = adapters.imageEncoder;
+  let finishEncoding;
+  adapters.imageEncoder.encodeJpeg = (uri, options) =>
+    new Promise((resolve) => (finishEncoding = () => resolve(encodeJpeg(uri, options))));
+  await choosePhotos(adapters, [{}]);
+
+  await saveWithDescription();
+  await act(async () => finishEncoding());
+
+  expect(await screen.findByRole('heading', { name: 'Report saved' })).toBeOnTheScreen();
+  await waitFor(() => expect(server.reports).toMatchObject([{ photos: [{}] }]));
 });
 
 test('recovers the photo when Android destroys the app while the camera is open', async () => {
