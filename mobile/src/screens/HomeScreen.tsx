@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactRequestsButton } from '../components/contacts/ContactRequestsButton';
@@ -26,6 +26,10 @@ export function HomeScreen(): ReactNode {
   const isOnline = useIsOnline();
   const { incidents, totalCount, query, refreshIncidents } = useIncidentList();
   const isEmpty = query.isSuccess && incidents.length === 0;
+
+  // A change on the account's other phone sends no socket event.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const recordAction = { icon: 'add', label: t('home.recordIncident'), onPress: startReport } as const;
   const dictateAction = {

@@ -117,3 +117,14 @@ test('shows the own reports after an offline start', async () => {
   expect(await screen.findByText('270106-7K2QM')).toBeOnTheScreen();
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
 });
+
+test('shows an edit from another phone when it regains the focus', async () => {
+  mockReports([buildReport()]);
+  await renderApp();
+  await userEvent.press(screen.getByRole('tab', { name: 'Voice notes' }));
+  mockReports([buildReport({ description: 'Edited on another phone.' })]);
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Home' }));
+
+  expect(await screen.findByText('Edited on another phone.')).toBeOnTheScreen();
+});
