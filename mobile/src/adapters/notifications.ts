@@ -4,8 +4,6 @@ import type { Unsubscribe } from '../types/unsubscribe';
 export type NotificationTarget = {
   type: 'match' | 'witness_offer' | 'contact_request' | 'contact_accepted' | 'appeal';
   refId: string;
-  /** The entry of the Notifications list, or null for an appeal alert, which has none. */
-  notificationId: string | null;
 };
 
 export interface SystemNotifications {

@@ -17,6 +17,7 @@ import { Section } from '../components/ui/Section';
 import { Skeleton } from '../components/ui/Skeleton';
 import { Text } from '../components/ui/Text';
 import { useContactRequest } from '../hooks/contactRequests';
+import { useMarkNotificationsRead } from '../hooks/notifications';
 import type { ContactRequest } from '../types/api';
 import { contactKindIcons, getContactKind } from '../utils/contactDetails';
 import { getContactState } from '../utils/contactRequests';
@@ -68,6 +69,7 @@ export function ContactRequestDetailScreen({ route }: StaticScreenProps<{ contac
   const { t } = useTranslation();
   const query = useContactRequest(route.params.contactRequestId);
   const request = query.data;
+  useMarkNotificationsRead(route.params.contactRequestId);
   return (
     <Screen>
       <ScreenHeader

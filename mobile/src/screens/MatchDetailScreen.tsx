@@ -12,11 +12,13 @@ import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { ScrollContent } from '../components/ui/ScrollContent';
 import { Skeleton } from '../components/ui/Skeleton';
 import { useMatch } from '../hooks/matches';
+import { useMarkNotificationsRead } from '../hooks/notifications';
 
 export function MatchDetailScreen({ route }: StaticScreenProps<{ matchId: string }>): ReactNode {
   const { t } = useTranslation();
   const query = useMatch(route.params.matchId);
   const match = query.data;
+  useMarkNotificationsRead(route.params.matchId);
   return (
     <Screen>
       <ScreenHeader

@@ -16,7 +16,7 @@ import { Skeleton } from '../components/ui/Skeleton';
 import { TabHeader } from '../components/ui/TabHeader';
 import { useStartReport } from '../hooks/drafts';
 import { useMarkAllNotificationsRead, useNotificationList, useUnreadCount } from '../hooks/notifications';
-import { useOpenNotification } from '../navigation/notificationLinks';
+import { openNotification } from '../navigation/notificationLinks';
 import type { Notification } from '../types/api';
 import { getPagedItems } from '../utils/pagination';
 
@@ -29,7 +29,6 @@ export function NotificationsScreen(): ReactNode {
   const query = useNotificationList();
   const unreadCount = useUnreadCount();
   const markAllRead = useMarkAllNotificationsRead();
-  const openNotification = useOpenNotification();
   const startReport = useStartReport();
   const notifications = getPagedItems(query.data);
 
@@ -38,13 +37,7 @@ export function NotificationsScreen(): ReactNode {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   function renderNotification(notification: Notification, index: number): ReactElement {
-    const { id, type, refId } = notification;
-    const card = (
-      <NotificationCard
-        notification={notification}
-        onPress={() => openNotification({ type, refId, notificationId: id })}
-      />
-    );
+    const card = <NotificationCard notification={notification} onPress={() => openNotification(notification)} />;
     const previousNotification = notifications[index - 1];
     if (previousNotification && getGroup(previousNotification) === getGroup(notification)) {
       return card;

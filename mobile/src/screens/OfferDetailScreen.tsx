@@ -18,6 +18,7 @@ import { ScrollContent } from '../components/ui/ScrollContent';
 import { Skeleton } from '../components/ui/Skeleton';
 import { TitledCard } from '../components/ui/TitledCard';
 import { WrapRow } from '../components/ui/WrapRow';
+import { useMarkNotificationsRead } from '../hooks/notifications';
 import { useOfferActions, useReceivedOffer } from '../hooks/offers';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 import { useToast } from '../hooks/useToast';
@@ -66,6 +67,7 @@ export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string
   const { t } = useTranslation();
   const query = useReceivedOffer(route.params.offerId);
   const offer = query.data;
+  useMarkNotificationsRead(route.params.offerId);
   return (
     <Screen>
       <ScreenHeader

@@ -25,7 +25,7 @@ async function consumeNewNotifications(account: AccountData, user: User): Promis
   return items
     .filter(({ id, read }) => !read && !seenNotificationIds.includes(id))
     .filter(({ type }) => user.pushEnabled && (type !== 'match' || user.notifyMatches))
-    .map(({ id, type, refId }) => ({ type, refId, notificationId: id }));
+    .map(({ type, refId }) => ({ type, refId }));
 }
 
 async function consumeNewAppeals(account: AccountData, user: User): Promise<NotificationTarget[]> {
@@ -45,7 +45,7 @@ async function consumeNewAppeals(account: AccountData, user: User): Promise<Noti
   }
   return appeals
     .filter(({ id, isOwn, ownOfferId }) => !isOwn && !ownOfferId && !seenAppealIds.includes(id))
-    .map(({ id }) => ({ type: 'appeal', refId: id, notificationId: null }));
+    .map(({ id }) => ({ type: 'appeal', refId: id }));
 }
 
 /** Shows a system notification, once, for what is new. Its text is fixed, since a lock screen is public. */

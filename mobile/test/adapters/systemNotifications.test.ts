@@ -18,7 +18,7 @@ jest.mock('expo-notifications', () => ({
   },
 }));
 
-const TARGET = { type: 'appeal', refId: 'report-1', notificationId: null };
+const TARGET = { type: 'appeal', refId: 'report-1' };
 const [foregroundHandler] = Notifications.setNotificationHandler.mock.lastCall;
 const listener = jest.fn();
 

@@ -9,16 +9,14 @@ import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 test('opens the screen of a tapped system notification', async () => {
   const { adapters } = await renderApp();
 
-  await act(async () =>
-    adapters.systemNotifications.tapNotification({ type: 'appeal', refId: 'appeal-1', notificationId: null }),
-  );
+  await act(async () => adapters.systemNotifications.tapNotification({ type: 'appeal', refId: 'appeal-1' }));
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Appeal', params: { appealId: 'appeal-1' } });
 });
 
 test('opens the screen of the system notification that launched the app', async () => {
   const adapters = createFakeAdapters();
-  adapters.systemNotifications.launchTarget = { type: 'match', refId: 'match-1', notificationId: 'notification-1' };
+  adapters.systemNotifications.launchTarget = { type: 'match', refId: 'match-1' };
 
   await renderApp({ adapters });
 
@@ -26,7 +24,7 @@ test('opens the screen of the system notification that launched the app', async 
 });
 
 function tapMatchNotification({ systemNotifications }, refId) {
-  return act(async () => systemNotifications.tapNotification({ type: 'match', refId, notificationId: null }));
+  return act(async () => systemNotifications.tapNotification({ type: 'match', refId }));
 }
 
 test('returns to a screen that is already open, without reordering the stack', async () => {

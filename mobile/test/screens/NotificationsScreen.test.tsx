@@ -1,9 +1,9 @@
 import { createFakeAdapters } from '@sightline/fakes';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { apiMock, mockNotifications } from '../support/apiMock';
 import { buildNotification, getTimestampInDays } from '../support/factories';
-import { getCurrentRoute, renderApp } from '../support/renderApp';
+import { getCurrentRoute, openScreen, renderApp } from '../support/renderApp';
 
 function pressNotificationsTab() {
   return userEvent.press(screen.getByRole('tab', { name: /Notifications/ }));
@@ -42,6 +42,30 @@ test('marks an opened notification as read', async () => {
   await userEvent.press(await screen.findByText('Same plate reported'));
 
   expect(apiMock.history.post.map(({ url }) => url)).toEqual(['/notifications/notification-1/read']);
+});
+
+test.each([
+  ['match', 'MatchDetail', 'matchId'],
+  ['witness_offer', 'OfferDetail', 'offerId'],
+  ['contact_request', 'ContactRequestDetail', 'contactRequestId'],
+])('marks a %s notification as read when %s is opened from another screen', async (type, routeName, parameterName) => {
+  mockNotifications([buildNotification({ id: 'unrelated' }), buildNotification({ type, refId: 'ref-1' })]);
+  await renderApp();
+
+  await openScreen(routeName, { [parameterName]: 'ref-1' });
+
+  await waitFor(() => expect(apiMock.history.post).toMatchObject([{ url: '/notifications/notification-1/read' }]));
+});
+
+test('leaves a notification unread while its screen is open in the background', async () => {
+  const adapters = createFakeAdapters();
+  await openNotifications([buildNotification()], adapters);
+  await screen.findByText('Same plate reported');
+  await act(async () => adapters.lifecycle.setForeground(false));
+
+  await openScreen('MatchDetail', { matchId: 'match-1' });
+
+  expect(apiMock.history.post).toHaveLength(0);
 });
 
 test('clears the unread badge on "Mark all as read"', async () => {

@@ -26,7 +26,7 @@ describe('notifications', () => {
       {
         title: 'New match',
         body: 'Another report matches one of yours.',
-        target: { type: 'match', refId: 'match-1', notificationId: 'notification-1' },
+        target: { type: 'match', refId: 'match-1' },
       },
     ]);
   });
