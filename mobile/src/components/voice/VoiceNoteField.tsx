@@ -27,7 +27,6 @@ export function VoiceNoteField({ report }: { report?: Report }): ReactNode {
     (note) => note.audio && !note.attachedReportId && !notes.includes(note),
   );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const recordings = [...attachments, ...notes];
 
   return (
     <>
@@ -45,10 +44,14 @@ export function VoiceNoteField({ report }: { report?: Report }): ReactNode {
           <NotePlayer player={player} note={note} />
         </RemovableRow>
       ))}
-      {recordings.length > 0 && (
+      {notes.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {describeVoiceUpload(recordings, t)}
-          {!canAttachNote && ` ${t('errors.voice_limit_reached')}`}
+          {describeVoiceUpload(notes, t)}
+        </Text>
+      )}
+      {!canAttachNote && (
+        <Text variant="caption" color="textSecondary">
+          {t('errors.voice_limit_reached')}
         </Text>
       )}
       {availableNotes.length > 0 && canAttachNote && (

@@ -7,7 +7,7 @@ export const signIn = {
   expired: {
     title: 'Bitte melde dich erneut an',
     message:
-      'Dieses Handy wurde abgemeldet. Darauf ist nichts verloren gegangen: Mit derselben Adresse machst du weiter, wo du warst.',
+      'Dieses Handy wurde abgemeldet. Darauf ist nichts verloren gegangen. Sofern du dein Konto nicht gelöscht hast, machst du mit derselben Adresse weiter, wo du warst.',
   },
   code: {
     title: 'Schau in dein Postfach',

@@ -5,7 +5,8 @@ export const signIn = {
   },
   expired: {
     title: 'Please sign in again',
-    message: 'This phone was signed out. Nothing on it was lost: use the same address to carry on where you left off.',
+    message:
+      'This phone was signed out. Nothing on it was lost. Unless you deleted your account, use the same address to carry on where you left off.',
   },
   code: {
     title: 'Check your e-mail',

@@ -1,9 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDraft } from '../../../src/services/drafts';
+import { apiMock } from '../../support/apiMock';
+import { buildReport } from '../../support/factories';
 import { pressButton } from '../../support/pressButton';
 import { openScreen, renderApp } from '../../support/renderApp';
-import { storeVoiceNote } from '../../support/voiceNotes';
+import { buildVoiceAttachment, storeVoiceNote } from '../../support/voiceNotes';
 
 /** Opens a form on a phone with the notes 1 to 4. Returns a function that reads the draft's note ids. */
 async function openForm(voiceNoteIds) {
@@ -53,4 +55,14 @@ test('a deleted note does not count towards the limit', async () => {
   await pressButton(/Transcript 3/);
 
   await waitFor(() => expect(getNoteIds()).toEqual(['note-1', 'note-2', 'note-3']));
+});
+
+test("does not say that this phone can play another phone's recording", async () => {
+  apiMock.onGet('/reports/report-1').reply(200, buildReport({ voiceAttachments: [buildVoiceAttachment()] }));
+  await renderApp();
+
+  await openScreen('EditReport', { reportId: 'report-1' });
+
+  expect(await screen.findByText('Recording unreadable on this device')).toBeOnTheScreen();
+  expect(screen.queryByText(/only this phone can play it/)).not.toBeOnTheScreen();
 });
