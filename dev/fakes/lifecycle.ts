@@ -6,11 +6,14 @@ export interface FakeLifecycle extends AppLifecycle {
   isSplashScreenVisible: boolean;
   isScreenKeptAwake(): boolean;
   setForeground(isInForeground: boolean): void;
+  /** Returns whether a listener consumed the press. */
+  pressBackButton(): boolean;
 }
 
 export function createFakeLifecycle(): FakeLifecycle {
   const changes = createEmitter<boolean>();
   const wakeLocks = new Set<symbol>();
+  const backListeners = new Set<() => boolean>();
   let isInForeground = true;
   const lifecycle: FakeLifecycle = {
     isSplashScreenVisible: true,
@@ -24,6 +27,11 @@ export function createFakeLifecycle(): FakeLifecycle {
       isInForeground = value;
       changes.emitValue(value);
     },
+    onBackPress(listener) {
+      backListeners.add(listener);
+      return () => backListeners.delete(listener);
+    },
+    pressBackButton: () => [...backListeners].reverse().some((listener) => listener()),
     hideSplashScreen() {
       lifecycle.isSplashScreenVisible = false;
     },

@@ -18,6 +18,8 @@ export interface AppLifecycle {
   isInForeground(): boolean;
   /** On Android, a permission prompt, the image picker and the share sheet also count as leaving the foreground. */
   onForegroundChange(listener: (isInForeground: boolean) => void): Unsubscribe;
+  /** Android's back button. The newest listener runs first, and consumes the press by returning true. */
+  onBackPress(listener: () => boolean): Unsubscribe;
   hideSplashScreen(): void;
   /** Keeps the screen on until the result is called. */
   keepScreenAwake(): Unsubscribe;

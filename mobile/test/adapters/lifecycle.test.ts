@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { lifecycle } from '../../src/adapters/native/lifecycle';
 
@@ -57,4 +57,16 @@ test('releasing one wake lock leaves another active', () => {
   releaseFirstLock();
 
   expect(mockWakeLockTags.size).toBe(1);
+});
+
+test('a back press listener is registered until it unsubscribes', () => {
+  const remove = jest.fn();
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  const listener = () => true;
+
+  const unsubscribe = lifecycle.onBackPress(listener);
+  unsubscribe();
+
+  expect(addEventListener).toHaveBeenCalledWith('hardwareBackPress', listener);
+  expect(remove).toHaveBeenCalledTimes(1);
 });

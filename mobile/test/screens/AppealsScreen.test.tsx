@@ -225,3 +225,12 @@ describe('location', () => {
     expect(await screen.findByText(/Your location could not be found/)).toBeOnTheScreen();
   });
 });
+
+test("Android's back button collapses the full list", async () => {
+  await openAppeals();
+  await pressButton('Show full list');
+
+  await act(async () => adapters.lifecycle.pressBackButton());
+
+  expect(screen.getByRole('button', { name: 'Show full list' })).toBeOnTheScreen();
+});

@@ -1,6 +1,5 @@
 import { createFakeAdapters } from '@sightline/fakes';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { ONBOARDING_KEY, TOKEN_KEY } from '../../src/services/sessionKeys';
 import { apiMock, getPostedBodies } from '../support/apiMock';
@@ -150,9 +149,10 @@ test('Change returns to the filled address field', async () => {
 });
 
 describe('after a refused token', () => {
+  let adapters;
   beforeEach(async () => {
-    jest.spyOn(BackHandler, 'addEventListener');
-    const { services } = await renderApp();
+    adapters = createFakeAdapters();
+    const { services } = await renderApp({ adapters });
     await act(async () => services.session.expireToken('token-of-user-1'));
   });
 
@@ -160,9 +160,11 @@ describe('after a refused token', () => {
     expect(screen.getByText(/Nothing on it was lost/)).toBeOnTheScreen();
   });
 
-  test("Android's back button does not reach the covered screens", () => {
-    const [, handleBackPress] = BackHandler.addEventListener.mock.lastCall;
+  test('the screen does not promise to restore a deleted account', () => {
+    expect(screen.getByText(/Unless you deleted your account/)).toBeOnTheScreen();
+  });
 
-    expect(handleBackPress()).toBe(true);
+  test("Android's back button does not reach the covered screens", () => {
+    expect(adapters.lifecycle.pressBackButton()).toBe(true);
   });
 });

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import type { AppLifecycle } from '../system';
 import { ignoreRejection } from './ignoreRejection';
@@ -23,6 +23,11 @@ export const lifecycle: AppLifecycle = {
       wasInForeground = isInForeground;
       listener(isInForeground);
     });
+    return () => subscription.remove();
+  },
+
+  onBackPress(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
     return () => subscription.remove();
   },
 

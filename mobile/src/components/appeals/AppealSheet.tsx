@@ -4,13 +4,14 @@ import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppealListFallback } from './AppealListFallback';
 import { AppealRow } from './AppealRow';
 import { SEARCH_RADIUS_KM } from '../../hooks/appeals';
 import type { AppealSearch } from '../../hooks/useAppealSearch';
+import { useAdapters } from '../../hooks/useServices';
 import { hasErrorCode } from '../../services/apiError';
 import { spacing } from '../../styles/layout';
 import type { Appeal } from '../../types/api';
@@ -49,6 +50,7 @@ function describeResults(
 
 export function AppealSheet({ search, collapsedHeight }: AppealSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { lifecycle } = useAdapters();
   const insets = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
@@ -57,13 +59,14 @@ export function AppealSheet({ search, collapsedHeight }: AppealSheetProps): Reac
   const { title, subtitle } = describeResults(search, t);
 
   useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsExpanded(false);
-        return isExpanded;
-      });
-      return () => subscription.remove();
-    }, [isExpanded]),
+    useCallback(
+      () =>
+        lifecycle.onBackPress(() => {
+          setIsExpanded(false);
+          return isExpanded;
+        }),
+      [isExpanded, lifecycle],
+    ),
   );
 
   return (
@@ -73,7 +76,6 @@ export function AppealSheet({ search, collapsedHeight }: AppealSheetProps): Reac
       snapPoints={snapPoints}
       topInset={insets.top + spacing.sm}
       enableDynamicSizing={false}
-      animateOnMount={false}
       onChange={(index) => setIsExpanded(index === 1)}
     >
       <View style={styles.header}>
