@@ -15,7 +15,7 @@ const buttonVariants: Record<ButtonVariant, { foreground: ColorName; background?
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: tones.primary,
   neutral: { foreground: 'text', background: 'surfaceMuted' },
-  surface: { foreground: 'primary', background: 'surface', border: 'outline' },
+  surface: { foreground: 'primary', background: 'surface', border: 'buttonBorder' },
   danger: { foreground: 'onPrimary', background: 'danger' },
   plain: { foreground: 'primary' },
 };

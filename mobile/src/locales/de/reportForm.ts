@@ -72,5 +72,5 @@ export const reportForm = {
   shareDescription: 'Mit Treffern teilen',
   shareDescriptionHint: 'Wer eine passende Meldung hat, kann deinen Text lesen.',
   appealShowsDescription:
-    'Solange du Zeugen suchst, können alle in der Nähe deine Beschreibung lesen, auch Treffer. Kennzeichen und Kontaktdaten darin werden verborgen.',
+    'Solange du Zeugen suchst, können alle in Sightline deine Beschreibung lesen, auch Treffer. Kennzeichen und Kontaktdaten darin werden verborgen.',
 };

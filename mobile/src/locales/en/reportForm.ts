@@ -72,5 +72,5 @@ export const reportForm = {
   shareDescription: 'Share with matches',
   shareDescriptionHint: 'Matching reporters can read what you wrote.',
   appealShowsDescription:
-    'While you seek witnesses, anyone nearby can read your description, including matches. Plates and contact details in it are hidden.',
+    'While you seek witnesses, anyone using Sightline can read your description, matches too. Plates and contact details in it are hidden.',
 };
