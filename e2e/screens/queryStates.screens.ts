@@ -7,7 +7,7 @@ import { captureScreen, evaluateOnDevice, expect, isApiUrl, launchApp, test } fr
 const MISSING_ID = '00000000-0000-4000-8000-000000000000';
 
 function tapNotification(page: Page, type: NotificationTarget['type']) {
-  const target = { type, refId: MISSING_ID, notificationId: null };
+  const target = { type, refId: MISSING_ID };
   return evaluateOnDevice(page, (device, value) => device.systemNotifications.tapNotification(value), target);
 }
 

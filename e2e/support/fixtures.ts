@@ -74,6 +74,8 @@ export const test = base.extend<TestOptions & TestFixtures, { photos: Blob[] }>(
 async function preparePhone(page: Page, position: Position, fontScale: number): Promise<string[]> {
   const pageErrors: string[] = [];
   page.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
+  // Playwright would otherwise retry an intercepted click, and scroll the screen on each attempt.
+  await page.addLocatorHandler(page.getByTestId('double-tap-guard').first(), async () => {});
   await routeWebSockets(page);
   await installEmulationFixes(page);
   await emulateDisplay(page, REGULAR_DISPLAY);
