@@ -54,14 +54,23 @@ def _decode_pixels(file: IO[bytes]) -> Image.Image:
             raise ApiError(ErrorCode.INVALID_IMAGE, field="file")
         source.thumbnail((PHOTO_EDGE_PX, PHOTO_EDGE_PX), reducing_gap=1)
         orientation = _read_orientation(source)
-        # `convert` would clip 16-bit grey values to white instead of scaling them.
-        eight_bit = source.point(lambda value: value / 257) if source.mode == "I;16" else source
-        foreground = eight_bit.convert("RGBA")
-    image = Image.new("RGB", foreground.size, "white")
-    image.paste(foreground, mask=foreground)
+        image = _convert_to_rgb(source)
+    image.info.clear()
     # On `source`, this would also rewrite the other EXIF tags, and fail on a malformed one.
     image.getexif()[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(image, in_place=True)
+    return image
+
+
+def _convert_to_rgb(source: Image.Image) -> Image.Image:
+    """Return a copy of `source` in which transparent pixels are white."""
+    # `convert` would clip 16-bit grey values to white instead of scaling them.
+    eight_bit = source.point(lambda value: value / 257) if source.mode == "I;16" else source
+    if not eight_bit.has_transparency_data:
+        return eight_bit.convert("RGB")
+    foreground = eight_bit.convert("RGBA")
+    image = Image.new("RGB", foreground.size, "white")
+    image.paste(foreground, mask=foreground)
     return image
 
 
