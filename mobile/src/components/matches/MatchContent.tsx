@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MatchComparison } from './MatchComparison';
+import { MatchSummary } from './MatchSummary';
 import { useReport } from '../../hooks/reports';
 import type { Match } from '../../types/api';
 import { Card } from '../ui/Card';
@@ -12,8 +14,6 @@ import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 import { SectionFallback } from '../ui/SectionFallback';
 import { Text } from '../ui/Text';
-import { MatchComparison } from './MatchComparison';
-import { MatchSummary } from './MatchSummary';
 
 export function MatchContent({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();

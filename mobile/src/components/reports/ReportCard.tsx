@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ReportStatusPill } from './ReportStatusPill';
+import { ReportSummaryCard } from './ReportSummaryCard';
 import { useReportPlate } from '../../hooks/reports';
 import type { Report } from '../../types/api';
 import { PendingMediaPill } from '../drafts/PendingMediaPill';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Pill } from '../ui/Pill';
-import { ReportStatusPill } from './ReportStatusPill';
-import { ReportSummaryCard } from './ReportSummaryCard';
 
 export function ReportCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();

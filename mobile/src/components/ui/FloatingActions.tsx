@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { floatingShadow, radii, sizes, spacing } from '../../styles/layout';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { floatingShadow, radii, sizes, spacing } from '../../styles/layout';
 
 /** The `bottomInset` of a list under the floating buttons. */
 export const FLOATING_ACTIONS_INSET = sizes.mainAction + spacing.xl;

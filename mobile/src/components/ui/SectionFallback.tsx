@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, hasErrorCode } from '../../services/apiError';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
+import { getErrorMessage, hasErrorCode } from '../../services/apiError';
 
 interface SectionFallbackProps {
   query: { error: Error | null; isFetching: boolean; refetch(): Promise<unknown> };
