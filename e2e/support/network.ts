@@ -1,10 +1,10 @@
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { Page, Route, WebSocketRoute } from '@playwright/test';
 
 import { configureDevice, evaluateOnDevice } from './device';
 import { apiUrl, previewUrl } from './environment';
 
 const offlinePages = new WeakSet<Page>();
-const apiSockets = new WeakMap<Page, WebSocketRoute>();
+const apiSockets = new WeakMap<Page, Route, WebSocketRoute>();
 
 export async function routeWebSockets(page: Page): Promise<void> {
   // Metro's sockets stay unconnected, so that saving a file does not reload the app during a test.
@@ -36,6 +36,20 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean): Promise<v
   if (page.url() !== 'about:blank') {
     await evaluateOnDevice(page, setConnected, !isEnabled);
   }
+}
+
+/** Leaves the requests for `path` unanswered. The result answers them, and all later ones, with `respond`. */
+export async function holdRequests(page: Page, path: string) {
+  const heldRoutes: Route[] = [];
+  let handleRoute: (route: Route) => unknown = (route) => heldRoutes.push(route);
+  await page.route(
+    (url) => isApiUrl(url) && url.pathname === path,
+    (route) => handleRoute(route),
+  );
+  return (respond: (route: Route) => Promise<void>) => {
+    handleRoute = respond;
+    return Promise.all(heldRoutes.splice(0).map(respond));
+  };
 }
 
 /** The preview may name the API's host differently (`localhost`, `127.0.0.1`), so only the port is compared. */
