@@ -106,3 +106,30 @@ test('report deleted on another phone', async ({ user, t }) => {
   await expect(page.getByText(t('report.goneTitle'))).toBeVisible();
   await captureScreen(page, 'report-gone');
 });
+
+test('shared view while loading and after an error', async ({ user, page, t }) => {
+  const report = await user.createReport();
+  const releaseRequests = await holdRequests(page, `/reports/${report.id}/shared-view`);
+  await launchApp(page);
+  await page.getByText(report.caseNumber).click();
+  await page.getByRole('button', { name: t('common.moreActions') }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('report.sharedView') })
+    .click();
+  await captureScreen(page, 'shared-view-loading');
+  await captureFailures(page, 'shared-view', releaseRequests, t);
+});
+
+test('own statement while loading and after an error', async ({ user, page, createAccount, t }) => {
+  const statement = 'I saw the van pass far too close.';
+  const report = await (await createAccount()).createReport({ seekWitnesses: true });
+  const { data: offer } = await user.api.post(`/reports/${report.id}/offers`, { statement });
+  const releaseRequests = await holdRequests(page, `/offers/mine/${offer.id}`);
+  await launchApp(page);
+  await page.getByRole('tab', { name: t('tabs.Appeals') }).click();
+  await page.getByRole('button', { name: t('offers.own.listTitle') }).click();
+  await page.getByText(statement).click();
+  await captureScreen(page, 'statement-loading');
+  await captureFailures(page, 'statement', releaseRequests, t);
+});

@@ -4,7 +4,7 @@ import { configureDevice, evaluateOnDevice } from './device';
 import { apiUrl, previewUrl } from './environment';
 
 const offlinePages = new WeakSet<Page>();
-const apiSockets = new WeakMap<Page, Route, WebSocketRoute>();
+const apiSockets = new WeakMap<Page, WebSocketRoute>();
 
 export async function routeWebSockets(page: Page): Promise<void> {
   // Metro's sockets stay unconnected, so that saving a file does not reload the app during a test.
